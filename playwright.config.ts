@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test'
+
+import { findChromiumPath } from './dev/chromium'
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'dot',
+  use: {
+    viewport: { width: 390, height: 844 },
+    launchOptions: { executablePath: findChromiumPath() },
+  },
+  projects: [
+    // The content script's tests run in both engines from the same files.
+    { name: 'page', testDir: 'e2e/page' },
+    { name: 'webkit', testDir: 'e2e/page' },
+    { name: 'app', testDir: 'e2e/app' },
+    { name: 'extension', testDir: 'e2e/extension' },
+    { name: 'screenshots', testDir: 'e2e/screenshots' },
+  ],
+})
