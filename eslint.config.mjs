@@ -23,12 +23,10 @@ const ALLOWED_IMPORTS = {
 }
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowed]) => ({
-  target: `./${layer}`,
+  target: layer,
   from: '.',
-  except: [layer, 'node_modules', 'package.json', ...allowed].map(
-    (path) => `./${path}`,
-  ),
-  message: `${layer}/ may import only from: ${[layer, ...allowed].join(', ')}.`,
+  except: [...new Set([layer, 'node_modules', 'package.json', ...allowed])],
+  message: `See ALLOWED_IMPORTS in eslint.config.mjs for ${layer}/.`,
 }))
 
 export default defineConfig([
