@@ -2,12 +2,12 @@ import { createSuccess, type Result } from '../result'
 import type { RecordStorage } from '../storage/record-storage'
 import { createDeletion, readRecords } from '../storage/records'
 import {
-  ALL_FOLDER,
-  AUTO_SAVED_FOLDER,
   AUTO_SAVED_FOLDER_ID,
   type FolderNameError,
   getNextFolderOrder,
+  isSystemFolderId,
   sortFolders,
+  SYSTEM_FOLDERS,
   validateFolderName,
 } from './folders'
 import {
@@ -23,8 +23,6 @@ import {
   type RepositoryContext,
 } from './word-records'
 
-const SYSTEM_FOLDERS = [ALL_FOLDER, AUTO_SAVED_FOLDER]
-
 export async function readFolders(storage: RecordStorage): Promise<Folder[]> {
   return sortFolders(
     await readRecords(storage, FOLDER_KEY_PREFIX, folderSchema),
@@ -32,7 +30,7 @@ export async function readFolders(storage: RecordStorage): Promise<Folder[]> {
 }
 
 function assertUserFolder(folderId: string): void {
-  if (SYSTEM_FOLDERS.some(({ id }) => id === folderId)) {
+  if (isSystemFolderId(folderId)) {
     throw new Error(
       `folderId ${folderId} is a system folder, which is immutable`,
     )

@@ -21,10 +21,16 @@ export const AUTO_SAVED_FOLDER: Folder = {
   system: true,
 }
 
+export const SYSTEM_FOLDERS = [ALL_FOLDER, AUTO_SAVED_FOLDER]
+
 /** In code points. */
 export const MAX_FOLDER_NAME_LENGTH = 40
 
 export type FolderNameError = 'empty' | 'tooLong' | 'duplicate'
+
+export function isSystemFolderId(folderId: string): boolean {
+  return SYSTEM_FOLDERS.some(({ id }) => id === folderId)
+}
 
 /** Two names are duplicates when their folded forms are equal. */
 export function foldFolderName(name: string): string {
