@@ -23,7 +23,7 @@ import {
   type RepositoryContext,
 } from './word-records'
 
-export async function readFolders(storage: RecordStorage): Promise<Folder[]> {
+async function readFolders(storage: RecordStorage): Promise<Folder[]> {
   return sortFolders(
     await readRecords(storage, FOLDER_KEY_PREFIX, folderSchema),
   )

@@ -1,0 +1,124 @@
+import type { ZodType } from 'zod'
+
+import type { RecordStorage } from '../storage/record-storage'
+import { parseJson } from '../storage/records'
+import { ALL_FOLDER_ID, AUTO_SAVED_FOLDER_ID, sortFolders } from './folders'
+import {
+  type Folder,
+  FOLDER_KEY_PREFIX,
+  folderSchema,
+  KNOWN_WORD_KEY_PREFIX,
+  type KnownWord,
+  knownWordSchema,
+  SAVED_WORD_KEY_PREFIX,
+  type SavedWord,
+  savedWordSchema,
+} from './schemas'
+
+/** The number of records that are parsed between yields to the event loop. */
+const PARSE_BATCH_SIZE = 1_000
+
+export type WordList = {
+  /** Newest first. Each `folderId` is Auto-saved's or that of one of `folders`. */
+  words: SavedWord[]
+  /** Newest first. */
+  knownWords: KnownWord[]
+  /** The learner's own folders, in order. */
+  folders: Folder[]
+}
+
+/** The returned function parses only the records that changed since its last call. */
+function createRecordReader<Value>(
+  storage: RecordStorage,
+  keyPrefix: string,
+  schema: ZodType<Value>,
+): () => Promise<Value[]> {
+  let previousRecordsByJson = new Map<string | null, Value>()
+
+  return async () => {
+    const recordsByJson = new Map<string | null, Value>()
+    let parseCount = 0
+    for (const json of await storage.readValues(
+      await storage.listKeys(keyPrefix),
+    )) {
+      const previousRecord = previousRecordsByJson.get(json)
+      const record = previousRecord ?? parseJson(schema, json)
+      if (record) recordsByJson.set(json, record)
+      if (!previousRecord && ++parseCount % PARSE_BATCH_SIZE === 0) {
+        await new Promise((resolve) => setTimeout(resolve))
+      }
+    }
+    previousRecordsByJson = recordsByJson
+    return [...recordsByJson.values()]
+  }
+}
+
+function compareNewestFirst(left: KnownWord, right: KnownWord): number {
+  if (left.createdAt === right.createdAt) return left.entryId - right.entryId
+  return left.createdAt < right.createdAt ? 1 : -1
+}
+
+/**
+ * Returns a function that reads the whole list. It runs outside the repository's
+ * queue and yields while it parses, so a lookup never waits for it.
+ */
+export function createWordListReader(
+  storage: RecordStorage,
+): () => Promise<WordList> {
+  const readWords = createRecordReader(
+    storage,
+    SAVED_WORD_KEY_PREFIX,
+    savedWordSchema,
+  )
+  const readKnownWords = createRecordReader(
+    storage,
+    KNOWN_WORD_KEY_PREFIX,
+    knownWordSchema,
+  )
+  const readFolders = createRecordReader(
+    storage,
+    FOLDER_KEY_PREFIX,
+    folderSchema,
+  )
+
+  return async () => {
+    const [words, knownWords, folders] = await Promise.all([
+      readWords(),
+      readKnownWords(),
+      readFolders(),
+    ])
+    const folderIds = new Set([
+      AUTO_SAVED_FOLDER_ID,
+      ...folders.map(({ id }) => id),
+    ])
+    return {
+      words: words
+        .map((word) =>
+          folderIds.has(word.folderId)
+            ? word
+            : { ...word, folderId: AUTO_SAVED_FOLDER_ID },
+        )
+        .sort(compareNewestFirst),
+      knownWords: knownWords.sort(compareNewestFirst),
+      folders: sortFolders(folders),
+    }
+  }
+}
+
+export function selectFolderWords(
+  words: SavedWord[],
+  folderId: string,
+): SavedWord[] {
+  return folderId === ALL_FOLDER_ID
+    ? words
+    : words.filter((word) => word.folderId === folderId)
+}
+
+/** Includes All. A folder with no words has no entry. */
+export function countWordsByFolder(words: SavedWord[]): Map<string, number> {
+  const counts = new Map([[ALL_FOLDER_ID, words.length]])
+  for (const { folderId } of words) {
+    counts.set(folderId, (counts.get(folderId) ?? 0) + 1)
+  }
+  return counts
+}
