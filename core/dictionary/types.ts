@@ -43,8 +43,11 @@ export type Token = {
   startOffset: number
   endOffset: number
   entryId: number | null
-  /** Numbered, as read in this context. */
+  /** Numbered and in lower case, as read in this context. Empty with no entry. */
   pinyin: string
   hskNew: number | null
   hskOld: number | null
 }
+
+/** Word indexes, best first. */
+export type SearchMatches = { exact: number[]; partial: number[] }

@@ -1,0 +1,54 @@
+import type { Dictionary } from './format'
+import { applyReplacements } from './replacement-map'
+
+/** Soft hyphens, zero-width and direction marks, and variation selectors. */
+const INVISIBLE_CHARACTER =
+  /[\u00ad\u200b-\u200f\u2060\ufe00-\ufe0f\ufeff]|\udb40[\udd00-\uddef]/g
+
+/** The invisible characters, and the blocks that `lookalikes` has keys in. */
+const IRREGULAR_CHARACTER =
+  /[\u00ad\u200b-\u200f\u2060\u2e80-\u2fdf\udb40\uf900-\ufaff\ufe00-\ufe0f\ufeff\uff10-\uff19\uff21-\uff3a\uff41-\uff5a]/
+
+export type NormalizedText = {
+  text: string
+  /** The source offset of each code unit, or null when none has moved. */
+  sourceOffsets: number[] | null
+}
+
+type TextRange = { startOffset: number; endOffset: number }
+
+/**
+ * Prepares text for matching: replaces radicals, compatibility ideographs and
+ * full-width letters with their plain forms, and removes invisible characters.
+ */
+export function normalizeText(
+  dictionary: Dictionary,
+  source: string,
+): NormalizedText {
+  if (!IRREGULAR_CHARACTER.test(source)) {
+    return { text: source, sourceOffsets: null }
+  }
+  // Each look-alike and its replacement are one code unit long.
+  const plainText = applyReplacements(dictionary.lookalikes, source)
+  const sourceOffsets: number[] = []
+  let offset = 0
+  for (const match of plainText.matchAll(INVISIBLE_CHARACTER)) {
+    while (offset < match.index) sourceOffsets.push(offset++)
+    offset += match[0].length
+  }
+  if (offset === 0) return { text: plainText, sourceOffsets: null }
+  while (offset < plainText.length) sourceOffsets.push(offset++)
+  return { text: plainText.replace(INVISIBLE_CHARACTER, ''), sourceOffsets }
+}
+
+/** Rewrites the offsets of `ranges` from the normalized text to its source. */
+export function restoreOffsets(
+  ranges: TextRange[],
+  { sourceOffsets }: NormalizedText,
+): void {
+  if (sourceOffsets === null) return
+  for (const range of ranges) {
+    range.startOffset = sourceOffsets[range.startOffset]
+    range.endOffset = sourceOffsets[range.endOffset - 1] + 1
+  }
+}
