@@ -25,14 +25,12 @@ export type Backup = {
 export type BackupError =
   'tooLarge' | 'notBackup' | 'truncated' | 'newerFormat' | 'corrupt'
 
-/** The fields that every format version has. */
-const headerSchema = z.object({
-  format: z.literal(FORMAT_NAME),
-  schemaVersion: z.int().min(1),
-})
+// Every format version has these two fields.
+const markerSchema = z.object({ format: z.literal(FORMAT_NAME) })
+const versionSchema = z.object({ schemaVersion: z.int().min(1) })
 
 const bodySchema = z.object({
-  createdAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
   sections: z.record(z.string(), z.unknown()),
 })
 
@@ -71,11 +69,13 @@ function parseSection(
 export function parseBackupText(text: string): Result<Backup, BackupError> {
   // `trim` also removes a byte order mark, which JSON.parse rejects.
   const json = parseJson(z.unknown(), text.trim())
-  if (json === null && text.includes(`"${FORMAT_NAME}"`))
+  if (json === null && text.includes(`"${FORMAT_NAME}"`)) {
     return createFailure('truncated')
+  }
+  if (!markerSchema.safeParse(json).success) return createFailure('notBackup')
 
-  const { data: header } = headerSchema.safeParse(json)
-  if (!header) return createFailure('notBackup')
+  const { data: header } = versionSchema.safeParse(json)
+  if (!header) return createFailure('corrupt')
   if (header.schemaVersion > SCHEMA_VERSION) return createFailure('newerFormat')
 
   const { data: body } = bodySchema.safeParse(json)

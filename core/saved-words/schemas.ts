@@ -29,12 +29,12 @@ export const savedWordSchema = wordSnapshotSchema.extend({
   source: z.enum(['auto', 'manual']),
   sourceUrl: z.string().nullable(),
   contextSentence: z.string().nullable(),
-  createdAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
   lookupCount: z.int().min(0),
 })
 
 export const knownWordSchema = wordSnapshotSchema.extend({
-  createdAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
 })
 
 export const folderSchema = z.object({

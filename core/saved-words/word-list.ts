@@ -2,6 +2,7 @@ import type { ZodType } from 'zod'
 
 import type { RecordStorage } from '../storage/record-storage'
 import { parseJson } from '../storage/records'
+import { processInSlices } from '../time-slicing'
 import { ALL_FOLDER_ID, AUTO_SAVED_FOLDER_ID, sortFolders } from './folders'
 import {
   type Folder,
@@ -14,9 +15,6 @@ import {
   type SavedWord,
   savedWordSchema,
 } from './schemas'
-
-/** The number of records that are parsed between yields to the event loop. */
-const PARSE_BATCH_SIZE = 1_000
 
 export type WordList = {
   /** Newest first. Each `folderId` is Auto-saved's or that of one of `folders`. */
@@ -37,17 +35,11 @@ function createRecordReader<Value>(
 
   return async () => {
     const recordsByJson = new Map<string | null, Value>()
-    let parseCount = 0
-    for (const json of await storage.readValues(
-      await storage.listKeys(keyPrefix),
-    )) {
-      const previousRecord = previousRecordsByJson.get(json)
-      const record = previousRecord ?? parseJson(schema, json)
+    const values = await storage.readValues(await storage.listKeys(keyPrefix))
+    await processInSlices(values, (json) => {
+      const record = previousRecordsByJson.get(json) ?? parseJson(schema, json)
       if (record) recordsByJson.set(json, record)
-      if (!previousRecord && ++parseCount % PARSE_BATCH_SIZE === 0) {
-        await new Promise((resolve) => setTimeout(resolve))
-      }
-    }
+    })
     previousRecordsByJson = recordsByJson
     return [...recordsByJson.values()]
   }

@@ -39,6 +39,12 @@ describe('createBackupText', () => {
 })
 
 describe('parseBackupText', () => {
+  it('accepts timestamps with a UTC offset', () => {
+    expect(parseBackupText(backupText.replaceAll('.000Z', '+00:00')).ok).toBe(
+      true,
+    )
+  })
+
   it.each([
     ['a byte order mark', `\uFEFF${backupText}`],
     ['Windows line ends', backupText.replaceAll('\n', '\r\n')],
@@ -50,6 +56,11 @@ describe('parseBackupText', () => {
   })
 
   it.each([
+    [
+      'a version that is text',
+      'corrupt',
+      JSON.stringify({ ...backupJson, schemaVersion: '1' }),
+    ],
     ['an empty file', 'notBackup', ''],
     ['an Anki export', 'notBackup', '学习\txué xí\tto learn'],
     ['another app’s JSON', 'notBackup', '{"schemaVersion":1,"words":[]}'],

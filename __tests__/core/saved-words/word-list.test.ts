@@ -18,6 +18,8 @@ function seedWords(overrides) {
   return createTestRepository(createSeededStorage(Object.fromEntries(entries)))
 }
 
+afterEach(() => jest.restoreAllMocks())
+
 it('lists the newest word first', async () => {
   const { readWordList } = seedWords([
     { createdAt: '2027-01-01T00:00:00.000Z' },
@@ -71,8 +73,10 @@ describe.each([
   })
 })
 
-it('answers a lookup that arrives while a long list is loading', async () => {
-  const { repository, readWordList } = seedWords(Array(3_000).fill({}))
+it('answers a lookup that arrives while a slow list is loading', async () => {
+  const { repository, readWordList } = seedWords(Array(20).fill({}))
+  let simulatedTime = 0
+  jest.spyOn(Date, 'now').mockImplementation(() => (simulatedTime += 10))
   const loading = readWordList().then(() => 'list')
   const lookup = new Promise((resolve) => setTimeout(resolve))
     .then(() => repository.recordLookup(buildWordInput(1), { autoSave: true }))
