@@ -8,6 +8,8 @@ export type WordAnnotation = TextRange & {
   /** The converted form, where it differs from the original. */
   displayText?: string
   ruby?: string
+  /** `ruby` per displayed character, for a word that spans text nodes. */
+  characterRuby?: string[]
   /** One color for the whole word, or one per displayed character. */
   colors?: AnnotationColor[]
   underline?: AnnotationColor
@@ -23,8 +25,17 @@ export type HostMessage =
   | { type: 'annotations'; requestId: number; words: WordAnnotation[][] }
   /** Highlights a range of the text of the `lookup` with this `requestId`. */
   | { type: 'highlightLookup'; requestId: number; range: TextRange }
-  /** Asks for the main content, which arrives in `content` messages. */
-  | { type: 'extractContent'; requestId: number }
+  /**
+   * Asks for the main content, which arrives in `content` messages. With
+   * `mustIncludeLookup`, the reply holds all visible text when the last
+   * looked-up word is outside the main content. Inject the article script first.
+   */
+  | { type: 'extractContent'; requestId: number; mustIncludeLookup?: boolean }
+  /**
+   * Asks for the article, which arrives in `article` messages, or else as
+   * `noArticle`. Inject the article script first.
+   */
+  | { type: 'extractArticle'; requestId: number }
   /**
    * Highlights a range of the content extracted under `requestId` and scrolls
    * to it. A `speech` highlight does not scroll while the user is scrolling.
@@ -41,3 +52,5 @@ export type HostMessage =
    * bottom. The page scrolls to keep the highlighted word above it.
    */
   | { type: 'setCoveredRatio'; ratio: number }
+  /** Returns to the position that a `scroll` message reported. */
+  | { type: 'restoreScroll'; ratio: number }

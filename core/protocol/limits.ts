@@ -15,3 +15,8 @@ export const MAX_ANNOTATION_BATCH_LENGTH = 2_000
 /** The length of one `content` or `article` part. */
 export const MAX_PART_LENGTH = 40_000
 export const MAX_CONTENT_LENGTH = 1_000_000
+
+/** The length of an article's HTML. A longer one is reported as `noArticle`. */
+export const MAX_ARTICLE_LENGTH = 4_000_000
+export const MAX_TITLE_LENGTH = 300
+export const MAX_LANGUAGE_TAG_LENGTH = 35

@@ -1,0 +1,88 @@
+import { isElement } from '../dom/nodes'
+import { getDistance, type Point } from '../dom/text-geometry'
+import { debounce } from '../timing'
+
+const MAX_TAP_MOVEMENT = 10
+const MAX_TAP_DURATION_MS = 500
+const SELECTION_DEBOUNCE_MS = 300
+/** In pixels, from the point where the user began to select. */
+const MAX_SELECTION_DISTANCE = 64
+
+export type Tap = { event: MouseEvent; point: Point; path: Element[] }
+
+type GestureOptions = {
+  uiElement: Element | null
+  signal: AbortSignal
+  onTap: (tap: Tap) => void
+  onSelection: (range: Range) => void
+}
+
+function getEventPath(event: Event): Element[] {
+  return (event.composedPath() as Node[]).filter(isElement)
+}
+
+function getEventPoint(event: MouseEvent): Point {
+  return { x: event.clientX, y: event.clientY }
+}
+
+function isTap(press: PointerEvent, click: MouseEvent): boolean {
+  const movement = Math.hypot(
+    click.clientX - press.clientX,
+    click.clientY - press.clientY,
+  )
+  const duration = click.timeStamp - press.timeStamp
+  return movement <= MAX_TAP_MOVEMENT && duration <= MAX_TAP_DURATION_MS
+}
+
+function ignoreEvent(): void {}
+
+/** Reports the user's taps and selections in `page`, and none by a script. */
+export function listenForGestures(
+  page: Document,
+  { uiElement, signal, onTap, onSelection }: GestureOptions,
+): void {
+  /** The last press, until it ends as a tap. */
+  let press: PointerEvent | null = null
+  const reportedSelections = new Set<string>()
+
+  function handlePointerDown(event: PointerEvent): void {
+    if (!event.isTrusted) return
+    const isInsideUi = uiElement && event.composedPath().includes(uiElement)
+    press = isInsideUi ? null : event
+    reportedSelections.clear()
+    // iOS sends a click for plain text only if `body` has a click listener.
+    page.body?.addEventListener('click', ignoreEvent, { signal })
+  }
+
+  function handleClick(event: MouseEvent): void {
+    if (!event.isTrusted || !press || !isTap(press, event)) return
+    // A click's coordinates are rounded, and phones move them toward links.
+    const point = getEventPoint(press)
+    press = null
+    onTap({ event, point, path: getEventPath(event) })
+  }
+
+  // `selectionchange` is trusted even when a script caused it. A selection
+  // therefore counts only at the user's last press, and only once.
+  function handleSelectionChange(): void {
+    const selection = page.getSelection()
+    if (!press || !selection || selection.isCollapsed) return
+    const range = selection.getRangeAt(0)
+    const text = range.toString()
+    const distance = getDistance(getEventPoint(press), range.getClientRects())
+    if (distance > MAX_SELECTION_DISTANCE || reportedSelections.has(text)) {
+      return
+    }
+    reportedSelections.add(text)
+    onSelection(range)
+  }
+
+  const options = { capture: true, signal }
+  page.defaultView?.addEventListener('pointerdown', handlePointerDown, options)
+  page.defaultView?.addEventListener('click', handleClick, options)
+  page.addEventListener(
+    'selectionchange',
+    debounce(handleSelectionChange, SELECTION_DEBOUNCE_MS),
+    options,
+  )
+}

@@ -1,0 +1,55 @@
+import { MAX_URL_LENGTH } from '@/core/protocol/limits'
+import { containsHan } from '@/core/text/han'
+
+import { hasTagName } from '../dom/nodes'
+import { getSourceText } from '../dom/source-text'
+import { walkInlineText } from '../dom/text-flow'
+
+const MAX_NAVIGATION_LABEL_LENGTH = 4
+
+const CONTROL_ROLES = [
+  'button',
+  'checkbox',
+  'menuitem',
+  'option',
+  'radio',
+  'switch',
+  'tab',
+]
+const CONTROL_SELECTOR = [
+  'button, input, label, select, summary, textarea, :read-write',
+  // A link to "#" is a button that runs the page's script.
+  'a[href="#"]',
+  ...CONTROL_ROLES.map((role) => `[role="${role}"]`),
+].join()
+
+function findLink(path: Element[]): HTMLAnchorElement | undefined {
+  return path
+    .filter((element) => hasTagName(element, 'a'))
+    .find((anchor) => anchor.hasAttribute('href'))
+}
+
+function canHostOpen({ href }: HTMLAnchorElement): boolean {
+  return /^https?:\/\//.test(href) && href.length <= MAX_URL_LENGTH
+}
+
+/** A short link with no unlinked Chinese text in its line, such as 下一章. */
+function isNavigationLink(link: HTMLAnchorElement): boolean {
+  const labelLength = link.innerText.match(/[\p{L}\p{N}]/gu)?.length ?? 0
+  if (labelLength > MAX_NAVIGATION_LABEL_LENGTH) return false
+  return [...walkInlineText(link, 'previous'), ...walkInlineText(link, 'next')]
+    .filter((node) => !node.parentElement?.closest('a[href]'))
+    .every((node) => !containsHan(getSourceText(node)))
+}
+
+/** `path` is the tapped element and its ancestors. */
+export function keepsDefaultAction(path: Element[]): boolean {
+  if (path.some((element) => element.matches(CONTROL_SELECTOR))) return true
+  const link = findLink(path)
+  return link !== undefined && (!canHostOpen(link) || isNavigationLink(link))
+}
+
+export function getLinkUrl(path: Element[]): string | null {
+  const link = findLink(path)
+  return link && canHostOpen(link) ? link.href : null
+}

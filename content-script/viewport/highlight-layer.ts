@@ -1,0 +1,51 @@
+import { PALETTES } from '@/constants/design-tokens'
+import type { HighlightKind } from '@/core/protocol/host-messages'
+
+import { AdoptedStyle } from '../dom/adopted-style'
+import { getTextColorScheme } from '../dom/colors'
+import { createDisplayRanges, type TextSpan } from '../dom/source-text'
+
+/** One named highlight of the CSS Highlight API, which changes no DOM. */
+export class HighlightLayer {
+  private readonly name: string
+  private readonly style = new AdoptedStyle()
+  private spans: TextSpan[] = []
+  private registry: HighlightRegistry | null = null
+
+  constructor(private readonly kind: HighlightKind) {
+    this.name = `diandu-${kind}`
+  }
+
+  getFirstSpan(): TextSpan | null {
+    return this.spans[0] ?? null
+  }
+
+  setSpans(spans: TextSpan[]): void {
+    this.spans = spans
+    this.paint()
+  }
+
+  /** Creates the ranges from the nodes that now display the spans. */
+  paint(): void {
+    // WebKit repaints a highlight's ranges when they are cleared, but not when
+    // the highlight leaves the registry.
+    this.registry?.get(this.name)?.clear()
+    this.registry?.delete(this.name)
+    const node = this.getFirstSpan()?.node
+    const view = node?.ownerDocument.defaultView
+    // Safari has the Highlight API from 17.2.
+    if (!node || !view?.Highlight) return
+
+    const color = PALETTES[getTextColorScheme(node)].highlights[this.kind]
+    this.style.setCss(`::highlight(${this.name}){background-color:${color}}`)
+    this.style.installFor(node)
+    const ranges = this.spans.flatMap(createDisplayRanges)
+    this.registry = view.CSS.highlights
+    this.registry.set(this.name, new view.Highlight(...ranges))
+  }
+
+  dispose(): void {
+    this.setSpans([])
+    this.style.uninstall()
+  }
+}
