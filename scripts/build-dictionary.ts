@@ -1,0 +1,55 @@
+// Compiles the data packages and data/ into the dictionary file and its manifest.
+import { createHash } from 'node:crypto'
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs'
+import path from 'node:path'
+
+import { DICTIONARY_FORMAT_VERSION } from '@/core'
+
+import { compileDictionary } from './dictionary/compile-dictionary'
+import { DICTIONARY_PATH, MANIFEST_PATH } from './dictionary/dictionary-file'
+import { readDataLines } from './dictionary/source-files'
+
+const MAX_VERSION = 0xffffffff
+
+function readVersion(): number {
+  const [{ location, fields }] = readDataLines('data/version.txt')
+  const version = Number(fields[0])
+  if (!Number.isInteger(version) || version < 1 || version > MAX_VERSION) {
+    throw new Error(
+      `${location}: expected an integer from 1 to ${MAX_VERSION}, received ${fields[0]}`,
+    )
+  }
+  return version
+}
+
+/** A running bundler or server never sees a partly written file. */
+function writeFileAtomically(
+  filePath: string,
+  content: Uint8Array | string,
+): void {
+  const temporaryPath = `${filePath}.${process.pid}.tmp`
+  mkdirSync(path.dirname(filePath), { recursive: true })
+  writeFileSync(temporaryPath, content)
+  renameSync(temporaryPath, filePath)
+}
+
+const version = readVersion()
+const faults: string[] = []
+const bytes = compileDictionary(version, (location, cause) => {
+  faults.push(`${location}: ${cause}`)
+})
+
+if (faults.length > 0) {
+  console.error(`${faults.join('\n')}\nFaults in data/: ${faults.length}`)
+}
+const manifest = {
+  version,
+  formatVersion: DICTIONARY_FORMAT_VERSION,
+  sizeBytes: bytes.length,
+  sha256: createHash('sha256').update(bytes).digest('hex'),
+}
+writeFileAtomically(DICTIONARY_PATH, bytes)
+writeFileAtomically(MANIFEST_PATH, `${JSON.stringify(manifest, null, 2)}\n`)
+console.log(
+  `Built ${DICTIONARY_PATH}: version ${version}, ${(bytes.length / 1e6).toFixed(1)} MB`,
+)

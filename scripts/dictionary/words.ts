@@ -1,0 +1,89 @@
+import type { SourceEntry } from './cedict'
+import { groupBy, sortByKeys } from './collections'
+import { convertToTaiwan } from './opencc'
+import { readDataLines, type ReportFault } from './source-files'
+import { readWordStatistics, type WordStatistics } from './word-statistics'
+
+/** The entries that share a Simplified headword and a reading, best first. */
+export type Word = WordStatistics & {
+  simplified: string
+  /** Numbered and in lower case. */
+  pinyin: string
+  entries: SourceEntry[]
+  hskNew: number | null
+  hskOld: number | null
+}
+
+/** Sorts after every HSK level. */
+export const NO_LEVEL = 8
+
+const MINOR_DEFINITION = /^(surname |used in |see |(\S+ ){0,2}variant of )/
+
+export function isProperNoun(entry: SourceEntry): boolean {
+  return /^[A-Z][a-z:]*[1-5]/.test(entry.pinyin)
+}
+
+/** Surnames, variants, and characters that only refer to a longer word. */
+export function isMinorEntry(entry: SourceEntry): boolean {
+  return (
+    entry.redirect !== null ||
+    entry.defs.every((definition) => MINOR_DEFINITION.test(definition))
+  )
+}
+
+export function getLowestLevel({
+  hskNew,
+  hskOld,
+}: Pick<Word, 'hskNew' | 'hskOld'>): number {
+  return Math.min(hskNew ?? NO_LEVEL, hskOld ?? NO_LEVEL)
+}
+
+/** The position of each entry that data/entry-order.txt puts first. */
+function readEntryOrder(
+  entries: SourceEntry[],
+  reportFault: ReportFault,
+): Map<SourceEntry, number> {
+  const entriesByKey = new Map(
+    entries.map((entry) => [
+      `${entry.traditional} ${entry.simplified} ${entry.pinyin}`,
+      entry,
+    ]),
+  )
+  const positions = new Map<SourceEntry, number>()
+  for (const { location, fields } of readDataLines('data/entry-order.txt')) {
+    const entry = entriesByKey.get(fields[0])
+    if (entry) positions.set(entry, positions.size)
+    else reportFault(location, `no entry is "${fields[0]}"`)
+  }
+  return positions
+}
+
+export function groupWords(
+  entries: SourceEntry[],
+  reportFault: ReportFault,
+): Word[] {
+  const statistics = readWordStatistics()
+  const positions = readEntryOrder(entries, reportFault)
+  const groups = groupBy(
+    entries,
+    (entry) => `${entry.simplified} ${entry.pinyin.toLowerCase()}`,
+  )
+  return Array.from(groups.values(), (group) => {
+    const { simplified, pinyin } = group[0]
+    return {
+      simplified,
+      pinyin: pinyin.toLowerCase(),
+      entries: sortByKeys(group, (entry) => [
+        positions.get(entry) ?? Infinity,
+        isMinorEntry(entry),
+        entry.redirect !== null,
+        isProperNoun(entry),
+        entry.traditional !== convertToTaiwan(simplified),
+      ]),
+      hskNew: null,
+      hskOld: null,
+      frequency: statistics.get(simplified)?.frequency ?? 0,
+      partOfSpeech: statistics.get(simplified)?.partOfSpeech ?? '',
+    }
+  })
+}
