@@ -18,9 +18,9 @@ import {
  * Covers all input. With `entryId` and `lang` alone, one client could store
  * the translation of any text under an entry that other clients read.
  */
-function createCacheKey(request: TranslationRequest): string {
+function createCacheKey(request: TranslationRequest, model?: string): string {
   const { entryId, lang, text, headword } = request
-  return hash('sha256', JSON.stringify([entryId, lang, text, headword]))
+  return hash('sha256', JSON.stringify([model, entryId, lang, text, headword]))
 }
 
 @Injectable()
@@ -29,7 +29,7 @@ export class TranslationService {
   private readonly inFlightTranslations = new Map<string, Promise<string>>()
 
   constructor(
-    @Inject(ENVIRONMENT) environment: Environment,
+    @Inject(ENVIRONMENT) private readonly environment: Environment,
     @Inject(TRANSLATION_PROVIDER)
     private readonly provider: TranslationProvider | null,
     private readonly cache: TranslationCacheRepository,
@@ -43,28 +43,30 @@ export class TranslationService {
   }
 
   async translateDefinition(request: TranslationRequest): Promise<string> {
-    const cacheKey = createCacheKey(request)
+    if (!this.provider) {
+      throw new EngineNotConfiguredException(TRANSLATION_ENGINE_NAME)
+    }
+    const cacheKey = createCacheKey(request, this.environment.TRANSLATION_MODEL)
     const existingTranslation =
       this.cache.findTranslation(cacheKey) ??
       this.inFlightTranslations.get(cacheKey)
     if (existingTranslation !== undefined) return existingTranslation
 
-    const translation = this.fetchTranslation(request, cacheKey).finally(() =>
-      this.inFlightTranslations.delete(cacheKey),
-    )
+    const translation = this.fetchTranslation(
+      this.provider,
+      request,
+      cacheKey,
+    ).finally(() => this.inFlightTranslations.delete(cacheKey))
     this.inFlightTranslations.set(cacheKey, translation)
     return translation
   }
 
   /** Continues after a disconnect, since other clients may share the result. */
   private async fetchTranslation(
+    provider: TranslationProvider,
     request: TranslationRequest,
     cacheKey: string,
   ): Promise<string> {
-    const { provider } = this
-    if (!provider) {
-      throw new EngineNotConfiguredException(TRANSLATION_ENGINE_NAME)
-    }
     const translatedText = await this.queue.runTask((signal) =>
       provider.translateDefinition(request, signal),
     )
