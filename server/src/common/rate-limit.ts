@@ -2,6 +2,7 @@ import { Reflector } from '@nestjs/core'
 import { minutes, type ThrottlerModuleOptions } from '@nestjs/throttler'
 
 import type { Environment } from '../config/environment.js'
+import { FixedWindowStorage } from './fixed-window.storage.js'
 
 type RateLimitVariable = Extract<keyof Environment, `RATE_LIMIT_${string}`>
 
@@ -13,6 +14,7 @@ export function createThrottlerOptions(
   reflector: Reflector,
 ): ThrottlerModuleOptions {
   return {
+    storage: new FixedWindowStorage(),
     errorMessage: (_context, { limit }) =>
       `Rate limit exceeded: at most ${limit} requests per minute`,
     throttlers: [

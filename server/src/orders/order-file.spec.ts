@@ -8,6 +8,8 @@ describe('parseOrderFile', () => {
     ['a BOM and CRLF line ends', '\ufeffMKSTTTVWJH\r\n2000000123456789\r\n'],
     ['CR line ends', 'MKSTTTVWJH\r2000000123456789'],
     ['blank lines and padding', '\n mkstttvwjh\t\n \n2000000123456789 \n\n'],
+    ['quoted cells', '"MKSTTTVWJH"\n"2000000123456789"'],
+    ['trailing separators', 'MKSTTTVWJH,\n;;\n2000000123456789;'],
     ['grouped digits', 'MKSTTTVWJH\n2000 0001 2345 6789'],
     ['duplicates', 'MKSTTTVWJH\nmkstttvwjh\n2000000123456789'],
   ])('reads a file with %s', (_title, content) => {
