@@ -16,4 +16,9 @@ export type {
   MeasureWord,
   Token,
 } from './dictionary/types'
+export {
+  type ExportCard,
+  type ExportField,
+  formatAnkiExport,
+} from './saved-words/anki-export'
 export type { ChineseScript } from './settings/settings-schema'

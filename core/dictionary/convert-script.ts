@@ -1,4 +1,5 @@
 import type { ChineseScript } from '../settings/settings-schema'
+import { isWrittenIn } from './detect-script'
 import type { Dictionary, ReplacementMap } from './format'
 import { findRegionalWords } from './regional-words'
 import { applyReplacements, getReplacement } from './replacement-map'
@@ -7,31 +8,30 @@ import type { Token } from './types'
 
 export type ConvertedToken = { displayText: string; pinyin: string }
 
-type ScriptMaps = { forms: ReplacementMap; vocabulary: ReplacementMap | null }
-
 /** Unless `isRegional`, `output` has one character for each one in `source`. */
 type ConvertedPart = { source: string; output: string; isRegional: boolean }
 
-function getScriptMaps(
+/**
+ * The maps to apply in order. Text that is in the target script already skips
+ * the main one, which would turn the 后 of 呂后 into 後.
+ */
+function getFormMaps(
   dictionary: Dictionary,
+  text: string,
   script: ChineseScript,
-): ScriptMaps {
-  switch (script) {
-    case 'simp':
-      return { forms: dictionary.simplifiedForms, vocabulary: null }
-    case 'trad':
-      return { forms: dictionary.taiwanForms, vocabulary: null }
-    case 'tradTW':
-      return {
-        forms: dictionary.taiwanForms,
-        vocabulary: dictionary.taiwanVocabulary,
-      }
-    case 'tradHK':
-      return {
-        forms: dictionary.hongKongForms,
-        vocabulary: dictionary.hongKongVocabulary,
-      }
+): ReplacementMap[] {
+  if (script === 'simp') {
+    return isWrittenIn(dictionary, text, 'simplified')
+      ? []
+      : [dictionary.simplifiedForms]
   }
+  const variants =
+    script === 'tradHK'
+      ? dictionary.hongKongVariants
+      : dictionary.taiwanVariants
+  return isWrittenIn(dictionary, text, 'traditional')
+    ? [variants]
+    : [dictionary.traditionalForms, variants]
 }
 
 function convertParts(
@@ -39,14 +39,21 @@ function convertParts(
   text: string,
   script: ChineseScript,
 ): ConvertedPart[] {
-  const { forms, vocabulary } = getScriptMaps(dictionary, script)
+  const formMaps = getFormMaps(dictionary, text, script)
   const convertForms = (source: string): ConvertedPart => ({
     source,
-    output: applyReplacements(forms, source),
+    output: formMaps.reduce(
+      (input, map) => applyReplacements(map, input),
+      source,
+    ),
     isRegional: false,
   })
-  if (vocabulary === null) return [convertForms(text)]
+  if (script === 'simp' || script === 'trad') return [convertForms(text)]
 
+  const vocabulary =
+    script === 'tradTW'
+      ? dictionary.taiwanVocabulary
+      : dictionary.hongKongVocabulary
   const parts: ConvertedPart[] = []
   let offset = 0
   for (const match of findRegionalWords(dictionary, vocabulary, text)) {

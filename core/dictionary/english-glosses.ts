@@ -8,7 +8,7 @@ export const STOP_WORDS = new Set(
   ),
 )
 
-/** Lower-case words, without accents or a leading "to" or article. */
+/** Lower-case words without accents. "To listen to sb" gives only "listen". */
 export function splitTerms(text: string): string[] {
   const phrase = text
     .normalize('NFKD')
@@ -17,6 +17,7 @@ export function splitTerms(text: string): string[] {
     .replace(/[^a-z0-9]+/g, ' ')
     .trim()
     .replace(/^(to be|to|an?|the) /, '')
+    .replace(/( (at|for|of|sb|sth|to|with))+$/, '')
   return phrase === '' ? [] : phrase.split(' ')
 }
 

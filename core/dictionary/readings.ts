@@ -26,9 +26,11 @@ export const WORD_CLASSES = {
   time: 1 << 10,
   /** A word of one character. */
   single: 1 << 11,
-  latin: 1 << 12,
+  /** A character that is no everyday word, so probably part of a name. */
+  fragment: 1 << 12,
+  latin: 1 << 13,
   /** Punctuation, or either end of the text. */
-  boundary: 1 << 13,
+  boundary: 1 << 14,
 }
 
 /**
@@ -46,7 +48,7 @@ export const CONTEXT_POSITIONS = [
 ]
 
 const SPAN_CLASSES = new Map([
-  [UNKNOWN_HAN_SPAN, WORD_CLASSES.single],
+  [UNKNOWN_HAN_SPAN, WORD_CLASSES.single | WORD_CLASSES.fragment],
   [NUMBER_SPAN, WORD_CLASSES.numeral],
   [LATIN_SPAN, WORD_CLASSES.latin],
   [PUNCTUATION_SPAN, WORD_CLASSES.boundary],

@@ -36,7 +36,7 @@ export function compileDictionary(
     ...buildRuleTables(readingLines, homographs, lexicon, reportFault),
     ...buildWordTables(words),
     ...buildSyllableTables(words),
-    ...buildConversionTables(words),
+    ...buildConversionTables(lexicon),
     ...buildEnglishIndex(words),
     pinyinIndex: buildPinyinIndex(words),
     wordRecords: buildWordRecords(words, new Map()),

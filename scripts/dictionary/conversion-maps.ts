@@ -1,183 +1,162 @@
-// Composes OpenCC's chains of tables into one map for each target script, so
-// that conversion is a single pass.
+import { CHARACTER_SCRIPTS } from '@/core/dictionary/detect-script'
 import type { DictionaryTables } from '@/core/dictionary/format'
 import { applyReplacements } from '@/core/dictionary/replacement-map'
 
+import type { Lexicon } from './lexicon'
 import {
   convertFromHongKong,
   convertFromOpenCc,
   convertFromTaiwan,
   type ConvertText,
-  convertToHongKong,
   convertToTaiwan,
-  readOpenCcKeys,
-  readOpenCcTable,
+  readOpenCcTables,
 } from './opencc'
-import { readDataLines } from './source-files'
-import { buildReplacementMap } from './table-builders'
+import { createVocabulary, HONG_KONG, TAIWAN } from './region-vocabulary'
+import { buildReplacementMap, type Replacements } from './table-builders'
 import { readRadicalEquivalents } from './unihan'
 import type { Word } from './words'
 
-type Replacements = Map<string, string>
-
 type ConversionTables = Pick<
   DictionaryTables,
+  | 'characters'
   | 'lookalikes'
-  | `${'simplified' | 'taiwan' | 'hongKong'}Forms`
-  | `${'taiwan' | 'hongKong'}Vocabulary`
+  | 'simplifiedForms'
+  | 'traditionalForms'
+  | 'taiwanVariants'
+  | 'hongKongVariants'
+  | 'taiwanVocabulary'
+  | 'hongKongVocabulary'
 >
 
-function mapKeys(keys: string[], convert: ConvertText): Replacements {
+const FULL_WIDTH_OFFSET = 0xfee0
+const ALPHANUMERICS =
+  '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz'
+
+function convertKeys(tableNames: string[], convert: ConvertText): Replacements {
+  const keys = [...readOpenCcTables(...tableNames).keys()]
   return new Map(keys.map((key) => [key, convert(key)]))
 }
 
-function createConverter(replacements: Replacements): ConvertText {
-  const map = buildReplacementMap(replacements)
-  return (text) => applyReplacements(map, text)
-}
-
-/**
- * Drops the keys that change nothing. A phrase that converts character by
- * character stays only where it stops an irregular phrase from matching.
- */
-function removeRedundantKeys(replacements: Replacements): Replacements {
-  const isIrregular = (key: string): boolean =>
-    Array.from(
-      key,
-      (character) => replacements.get(character) ?? character,
-    ).join('') !== replacements.get(key)
-  const irregularPrefixes = new Set(
-    [...replacements.keys()].filter(isIrregular).map((key) => key[0]),
-  )
-  return new Map(
-    [...replacements].filter(([key, value]) =>
-      Array.from(key).length === 1
-        ? key !== value
-        : key.split('').some((unit) => irregularPrefixes.has(unit)),
-    ),
-  )
-}
-
-/** Keeps `headwords`, which are in the target script already, as they are. */
-function preserveHeadwords(
+/** Adds the words of `expected` that `replacements` would get wrong. */
+function addCorrections(
   replacements: Replacements,
-  headwords: Replacements,
+  expected: [string, string][],
 ): Replacements {
-  const convert = createConverter(replacements)
-  const corrections = [...headwords].filter(
+  const map = buildReplacementMap(replacements)
+  const corrections = expected.filter(
     ([key, value]) =>
-      key.length > 1 && !replacements.has(key) && convert(key) !== value,
+      applyReplacements(map, key) !== value && Array.from(key).length > 1,
   )
-  return new Map([...replacements, ...corrections])
+  return new Map([...corrections, ...replacements])
 }
 
+/** One map for text in any script, which leaves Simplified words unchanged. */
 function createSimplifiedForms(words: Word[]): Replacements {
   const replacements = new Map([
-    ...mapKeys(
-      readOpenCcKeys(
-        'TSCharacters',
-        'TSPhrases',
-        'CJK_Compatibility_Ideographs',
-      ),
+    ...convertKeys(
+      ['CJK_Compatibility_Ideographs', 'TSCharacters', 'TSPhrases'],
       convertFromOpenCc,
     ),
-    ...mapKeys(
-      readOpenCcKeys('HKVariantsRev', 'HKVariantsRevPhrases'),
+    ...convertKeys(
+      ['HKVariantsRev', 'HKVariantsRevPhrases'],
       convertFromHongKong,
     ),
-    ...mapKeys(
-      readOpenCcKeys('TWVariantsRev', 'TWVariantsRevPhrases'),
+    ...convertKeys(
+      ['TWVariantsRev', 'TWVariantsRevPhrases'],
       convertFromTaiwan,
     ),
   ])
   // Taiwan's form of 幺 is also the Simplified 么 of 什么.
   replacements.delete('么')
-  const commonWords = words.filter(
-    (word) => word.frequency > 0 && word.entries[0].redirect === null,
-  )
-  return preserveHeadwords(
+  return addCorrections(
     replacements,
-    new Map(commonWords.map(({ simplified }) => [simplified, simplified])),
-  )
-}
-
-function createTraditionalForms(
-  words: Word[],
-  convert: ConvertText,
-): Replacements {
-  const keys = readOpenCcKeys(
-    'STCharacters',
-    'STPhrases',
-    'STPhrases_GeneratedFromRegionalPhrases',
-    'CJK_Compatibility_Ideographs',
-    'TWVariants',
-    'HKVariants',
-  )
-  const variantPhrases = readOpenCcKeys(
-    'TWVariantsPhrases',
-    'HKVariantsPhrases',
-  )
-  return preserveHeadwords(
-    mapKeys(
-      [...keys, ...variantPhrases, ...variantPhrases.map(convertFromOpenCc)],
-      convert,
-    ),
-    new Map(
-      words.map(({ simplified }) => [
-        convertToTaiwan(simplified),
-        convert(simplified),
+    words
+      .filter((word) => word.frequency > 0 && word.entries[0].redirect === null)
+      .flatMap(({ simplified }): [string, string][] => [
+        [convertToTaiwan(simplified), simplified],
+        [simplified, simplified],
       ]),
-    ),
   )
 }
 
-/** OpenCC keys a region's words by its own forms; text comes in any script. */
-function createVocabulary(tableName: string): Replacements {
-  const exclusions = new Set(
-    readDataLines('data/region-exclusions.txt').map(({ fields }) => fields[0]),
+/** Leaves Traditional words unchanged, such as 干擾, whose 干 is not 幹. */
+function createTraditionalForms(words: Word[]): Replacements {
+  return addCorrections(
+    readOpenCcTables(
+      'CJK_Compatibility_Ideographs',
+      'STCharacters',
+      'STPhrases_GeneratedFromRegionalPhrases',
+      'STPhrases',
+    ),
+    words
+      .map((word) => convertToTaiwan(word.simplified))
+      .map((form) => [form, form]),
   )
-  const vocabulary: Replacements = new Map()
-  for (const [key, value] of readOpenCcTable(tableName)) {
-    const simplified = convertFromOpenCc(key)
-    if (exclusions.has(simplified)) continue
-    for (const form of [
-      key,
-      simplified,
-      convertToTaiwan(simplified),
-      convertToHongKong(simplified),
-    ]) {
-      vocabulary.set(form, value)
-    }
-  }
-  return vocabulary
 }
 
 /** Radicals, compatibility ideographs, and full-width letters and digits. */
 function createLookalikes(): Replacements {
-  const alphanumerics = Array.from({ length: 0x5e }, (_, index) =>
-    String.fromCharCode(0xff01 + index),
-  ).filter((character) => /[\p{Letter}\p{Number}]/u.test(character))
-  const pairs = [
+  const lookalikes = new Map([
     ...readRadicalEquivalents(),
-    ...readOpenCcTable('CJK_Compatibility_Ideographs'),
-    ...mapKeys(alphanumerics, (character) => character.normalize('NFKC')),
-  ]
+    ...readOpenCcTables('CJK_Compatibility_Ideographs'),
+  ])
+  for (const character of ALPHANUMERICS) {
+    lookalikes.set(
+      String.fromCharCode(character.charCodeAt(0) + FULL_WIDTH_OFFSET),
+      character,
+    )
+  }
+  // A replacement of another length would move the offsets after it.
   return new Map(
-    pairs.filter(([key, value]) => key.length === 1 && value.length === 1),
+    [...lookalikes].filter(
+      ([key, value]) => key.length === 1 && value.length === 1,
+    ),
   )
 }
 
-export function buildConversionTables(words: Word[]): ConversionTables {
-  const buildForms = (
-    replacements: Replacements,
-  ): ConversionTables['taiwanForms'] =>
-    buildReplacementMap(removeRedundantKeys(replacements))
+/** Marks the characters that the words of only one script use. */
+function buildCharacterScripts(words: Word[]): Uint8Array {
+  const entries = words
+    .filter((word) => word.frequency > 0)
+    .flatMap((word) => word.entries)
+    .filter((entry) => entry.redirect === null)
+  const simplified = new Set(entries.map((entry) => entry.simplified).join(''))
+  const traditional = new Set(
+    entries.map((entry) => entry.traditional).join(''),
+  )
+  const scripts = new Uint8Array(0x10000)
+  const markKeys = (
+    tableName: string,
+    otherScript: Set<string>,
+    script: number,
+  ): void => {
+    for (const [key, value] of readOpenCcTables(tableName)) {
+      if (key.length > 1 || key === value || otherScript.has(key)) continue
+      scripts[key.charCodeAt(0)] = script
+    }
+  }
+  markKeys('STCharacters', traditional, CHARACTER_SCRIPTS.simplified)
+  markKeys('TSCharacters', simplified, CHARACTER_SCRIPTS.traditional)
+  return scripts
+}
+
+export function buildConversionTables(lexicon: Lexicon): ConversionTables {
   return {
+    characters: { scripts: buildCharacterScripts(lexicon.words) },
     lookalikes: buildReplacementMap(createLookalikes()),
-    simplifiedForms: buildForms(createSimplifiedForms(words)),
-    taiwanForms: buildForms(createTraditionalForms(words, convertToTaiwan)),
-    hongKongForms: buildForms(createTraditionalForms(words, convertToHongKong)),
-    taiwanVocabulary: buildReplacementMap(createVocabulary('TWPhrases')),
-    hongKongVocabulary: buildReplacementMap(createVocabulary('HKPhrases')),
+    simplifiedForms: buildReplacementMap(createSimplifiedForms(lexicon.words)),
+    traditionalForms: buildReplacementMap(
+      createTraditionalForms(lexicon.words),
+    ),
+    taiwanVariants: buildReplacementMap(
+      readOpenCcTables('TWVariants', 'TWVariantsPhrases'),
+    ),
+    hongKongVariants: buildReplacementMap(
+      readOpenCcTables('HKVariants', 'HKVariantsPhrases'),
+    ),
+    taiwanVocabulary: buildReplacementMap(createVocabulary(TAIWAN, lexicon)),
+    hongKongVocabulary: buildReplacementMap(
+      createVocabulary(HONG_KONG, lexicon),
+    ),
   }
 }

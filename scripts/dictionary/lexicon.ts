@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs'
+
 import { parseCedict, readCedictText, type SourceEntry } from './cedict'
 import { groupBy, sortByKeys } from './collections'
 import { collectHeadwords, type Headwords, sortHomographs } from './headwords'
@@ -50,7 +52,9 @@ export function buildLexicon(
   reportFault: ReportFault,
 ): Lexicon {
   const characters = readUnihanCharacters()
-  const cedictEntries = parseCedict(readCedictText())
+  const cedictEntries = parseCedict(
+    `${readCedictText()}\n${readFileSync('data/extra-entries.txt', 'utf8')}`,
+  )
   const entries = cedictEntries.concat(
     createUnihanEntries(characters, cedictEntries),
   )

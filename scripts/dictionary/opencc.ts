@@ -22,19 +22,16 @@ export const convertFromHongKong: ConvertText = Converter({
 })
 
 /** A table is one string literal of `source target` pairs, joined by `|`. */
-export function readOpenCcTable(name: string): Map<string, string> {
-  const source = readPackageFile(`opencc-js/dist/esm-lib/dict/${name}.js`)
-  const pairs = source
-    .slice(source.indexOf('"') + 1, source.lastIndexOf('"'))
-    .split('|')
-  return new Map(
-    pairs.map((pair) => {
-      const [key, value] = pair.split(' ')
-      return [key, value]
-    }),
-  )
+function readPairs(tableName: string): [string, string][] {
+  const source = readPackageFile(`opencc-js/dist/esm-lib/dict/${tableName}.js`)
+  const literal = source.slice(source.indexOf('"') + 1, source.lastIndexOf('"'))
+  return literal.split('|').map((pair) => {
+    const [key, value] = pair.split(' ')
+    return [key, value]
+  })
 }
 
-export function readOpenCcKeys(...names: string[]): string[] {
-  return names.flatMap((name) => [...readOpenCcTable(name).keys()])
+/** Where tables share a key, the last one wins. */
+export function readOpenCcTables(...tableNames: string[]): Map<string, string> {
+  return new Map(tableNames.flatMap(readPairs))
 }

@@ -5,6 +5,8 @@ import type {
   Trie,
 } from '@/core/dictionary/format'
 
+export type Replacements = Map<string, string>
+
 export type TrieKey = {
   key: string
   value: number
@@ -71,7 +73,7 @@ export function buildTrie(unsortedKeys: TrieKey[]): Trie {
 }
 
 export function buildReplacementMap(
-  replacements: Map<string, string>,
+  replacements: Replacements,
 ): ReplacementMap {
   const outputs = [...replacements.values()]
   return {

@@ -1,6 +1,6 @@
 import { WORD_CLASSES } from '@/core/dictionary/readings'
 
-import { isProperNoun, type Word } from './words'
+import { getLowestLevel, isProperNoun, type Word } from './words'
 
 /** jieba's tags for each class. */
 const TAG_PATTERNS: [number, RegExp][] = [
@@ -14,6 +14,7 @@ const TAG_PATTERNS: [number, RegExp][] = [
 ]
 
 const NUMERAL = /^第?[〇零一二两三四五六七八九十百千万亿几半]+$/
+const MAX_EVERYDAY_LEVEL = 6
 
 /** The bit mask of the classes that reading rules can test a word for. */
 export function getWordClasses(word: Word): number {
@@ -37,6 +38,10 @@ export function getWordClasses(word: Word): number {
       ),
     ],
     [WORD_CLASSES.single, isSingle],
+    [
+      WORD_CLASSES.fragment,
+      isSingle && getLowestLevel(word) > MAX_EVERYDAY_LEVEL,
+    ],
   ]
   return memberships.reduce(
     (mask, [bit, isMember]) => (isMember ? mask | bit : mask),
