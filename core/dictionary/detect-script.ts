@@ -3,7 +3,10 @@ import type { Dictionary } from './format'
 /** The values of `characters.scripts`, which is indexed by code unit. */
 export const CHARACTER_SCRIPTS = { shared: 0, simplified: 1, traditional: 2 }
 
-/** Whether `text` has characters of `script` alone, and none of the other. */
+/** Fewer characters are too little evidence of the script of the rest. */
+const MIN_CHARACTER_COUNT = 3
+
+/** Whether `text` has characters that only `script` uses, and none of the other's. */
 export function isWrittenIn(
   dictionary: Dictionary,
   text: string,
@@ -11,11 +14,11 @@ export function isWrittenIn(
 ): boolean {
   const { scripts } = dictionary.characters
   const { shared, [script]: expected } = CHARACTER_SCRIPTS
-  let hasExpectedCharacter = false
+  let characterCount = 0
   for (let offset = 0; offset < text.length; offset++) {
     const actual = scripts[text.charCodeAt(offset)]
-    if (actual === expected) hasExpectedCharacter = true
+    if (actual === expected) characterCount++
     else if (actual !== shared) return false
   }
-  return hasExpectedCharacter
+  return characterCount >= MIN_CHARACTER_COUNT
 }

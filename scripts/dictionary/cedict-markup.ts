@@ -6,7 +6,7 @@ const MEASURE_WORD_NOTE = /^CL:(.*)$| ?\(CL:([^)]*)\)/g
 const TAIWAN_READING = /^Taiwan pr\. ?\[([^\]]*)\]$/
 const WORD_REFERENCE = /(?:([^\s,|[]+)\|)?([^\s,|[]+)(?:\[([^\]]*)\])?/
 const REDIRECT = new RegExp(
-  `^(?:(?:[\\w().-]+ ){0,2}variant of|see) ${WORD_REFERENCE.source}$`,
+  `^(?:(?:[\\w().-]+ ){0,2}variant of|erhua form of|see) ${WORD_REFERENCE.source}$`,
 )
 
 /** `pinyin` is empty when the reference gives none. */

@@ -9,6 +9,7 @@ import {
   assignNewLevels,
   assignOldLevels,
 } from './hsk-levels'
+import { applySenseOrder } from './sense-order'
 import type { ReportFault } from './source-files'
 import { createUnihanEntries, readUnihanCharacters } from './unihan'
 import { groupWords, NO_LEVEL, type Word } from './words'
@@ -60,8 +61,9 @@ export function buildLexicon(
   )
   assertUniqueIds(entries)
 
-  const words = groupWords(entries, reportFault)
+  const words = groupWords(entries)
   const headwords = collectHeadwords(words)
+  applySenseOrder(headwords, reportFault)
   const readings = {
     listed: defaultReadings,
     customary: new Map(characters.map((item) => [item.character, item.pinyin])),

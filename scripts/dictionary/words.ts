@@ -1,7 +1,6 @@
 import type { SourceEntry } from './cedict'
 import { groupBy, sortByKeys } from './collections'
 import { convertToTaiwan } from './opencc'
-import { readDataLines, type ReportFault } from './source-files'
 import { readWordStatistics, type WordStatistics } from './word-statistics'
 
 /** The entries that share a Simplified headword and a reading, best first. */
@@ -38,32 +37,8 @@ export function getLowestLevel({
   return Math.min(hskNew ?? NO_LEVEL, hskOld ?? NO_LEVEL)
 }
 
-/** The position of each entry that data/entry-order.txt puts first. */
-function readEntryOrder(
-  entries: SourceEntry[],
-  reportFault: ReportFault,
-): Map<SourceEntry, number> {
-  const entriesByKey = new Map(
-    entries.map((entry) => [
-      `${entry.traditional} ${entry.simplified} ${entry.pinyin}`,
-      entry,
-    ]),
-  )
-  const positions = new Map<SourceEntry, number>()
-  for (const { location, fields } of readDataLines('data/entry-order.txt')) {
-    const entry = entriesByKey.get(fields[0])
-    if (entry) positions.set(entry, positions.size)
-    else reportFault(location, `no entry is "${fields[0]}"`)
-  }
-  return positions
-}
-
-export function groupWords(
-  entries: SourceEntry[],
-  reportFault: ReportFault,
-): Word[] {
+export function groupWords(entries: SourceEntry[]): Word[] {
   const statistics = readWordStatistics()
-  const positions = readEntryOrder(entries, reportFault)
   const groups = groupBy(
     entries,
     (entry) => `${entry.simplified} ${entry.pinyin.toLowerCase()}`,
@@ -74,7 +49,6 @@ export function groupWords(
       simplified,
       pinyin: pinyin.toLowerCase(),
       entries: sortByKeys(group, (entry) => [
-        positions.get(entry) ?? Infinity,
         isMinorEntry(entry),
         entry.redirect !== null,
         isProperNoun(entry),
