@@ -1,4 +1,5 @@
 import type { Settings } from '../settings/settings-schema'
+import { escapeHtml } from '../text/escape-html'
 
 export type ExportField = Settings['exportFields'][number]
 export type ExportLayout = Settings['exportLayout']
@@ -45,10 +46,6 @@ export function mergeCardsByHeadword(cards: ExportCard[]): ExportCard[] {
     else cardsByHeadword.set(headword, [card])
   }
   return [...cardsByHeadword.values()].map(mergeCards)
-}
-
-function escapeHtml(text: string): string {
-  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;')
 }
 
 function getCells(
