@@ -1,9 +1,9 @@
 /** Returns a function that runs `callback` once its calls pause for `delayMs`. */
 export function debounce(callback: () => void, delayMs: number): () => void {
-  let timeoutId: number | undefined
+  let timeoutId: ReturnType<typeof setTimeout> | undefined
   return () => {
-    window.clearTimeout(timeoutId)
-    timeoutId = window.setTimeout(callback, delayMs)
+    clearTimeout(timeoutId)
+    timeoutId = setTimeout(callback, delayMs)
   }
 }
 
@@ -24,7 +24,7 @@ export function throttle(callback: () => void, intervalMs: number): () => void {
     hasDeferredCall = isWaiting
     if (isWaiting) return
     isWaiting = true
-    window.setTimeout(endInterval, intervalMs)
+    setTimeout(endInterval, intervalMs)
     callback()
   }
 

@@ -29,7 +29,6 @@ function createPaletteRules(scheme: string, palette: Palette): string[] {
       }),
     ])
   return [
-    createRule(`${part} rt`, { color: palette.colors.muted }),
     ...createColorRules('tone', palette.tones),
     ...createColorRules('hsk', palette.levels),
   ]
@@ -59,13 +58,18 @@ export const ANNOTATION_CSS = [
     'margin-inline': '0.08em',
     'ruby-align': 'center',
     'ruby-overhang': 'none',
-    'white-space': 'nowrap',
+    'line-height': '1',
   }),
   createRule(RUBY_TEXT, {
     font: '400 max(0.5em, 9px) / 1.1 Inter, system-ui, sans-serif',
     'letter-spacing': '0',
     'text-align': 'center',
     'text-transform': 'none',
+    color: PALETTES.light.colors.muted,
+  }),
+  // Light text also sits on saturated backgrounds, where no gray is legible.
+  createRule(`${PART_TAG}[data-scheme=dark] rt`, {
+    color: 'color-mix(in srgb, currentColor 72%, transparent)',
   }),
   createRule(`${RUBY_TEXT}::before`, {
     all: 'revert',

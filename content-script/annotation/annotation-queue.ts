@@ -1,7 +1,7 @@
 import type { TextRange } from '@/core/protocol/host-messages'
 import { MAX_ANNOTATION_BATCH_LENGTH } from '@/core/protocol/limits'
 
-import { toViewportRect } from '../dom/text-geometry'
+import { isElementOnScreen } from '../dom/text-geometry'
 import { readTextWindow } from '../dom/text-window'
 import { type PartStyle, readPartStyle } from './part-style'
 import type { TrackedPart } from './viewport-tracker'
@@ -17,11 +17,6 @@ export type Batch = { items: BatchItem[]; texts: string[] }
 function readPartContext({ span }: TrackedPart): PartContext {
   const { text, range } = readTextWindow(span)
   return { text, range, style: readPartStyle(span.node) }
-}
-
-function isOnScreen({ target }: TrackedPart): boolean {
-  const rect = toViewportRect(target.getBoundingClientRect(), target)
-  return rect.bottom > 0 && rect.top < window.innerHeight
 }
 
 /** Decides which parts need annotations, under one set of host settings. */
@@ -41,7 +36,9 @@ export class AnnotationQueue {
   /** The parts on screen get a batch of their own, which is drawn sooner. */
   takeBatch(parts: TrackedPart[]): Batch {
     const candidates = parts.filter((part) => !this.currentParts.has(part))
-    const batch = this.fillBatch(candidates.filter(isOnScreen))
+    const batch = this.fillBatch(
+      candidates.filter(({ target }) => isElementOnScreen(target)),
+    )
     return batch.items.length > 0 ? batch : this.fillBatch(candidates)
   }
 

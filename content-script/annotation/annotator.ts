@@ -56,6 +56,7 @@ export class Annotator {
 
   addDocument(page: Document): void {
     this.textTracker.addDocument(page)
+    this.viewport.detectVisibleTargets()
   }
 
   /** Each part keeps its old annotations until the new ones arrive. */

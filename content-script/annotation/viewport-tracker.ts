@@ -1,5 +1,6 @@
 import { getRenderedAncestors } from '../dom/nodes'
 import type { DisplayPart } from '../dom/source-text'
+import { isElementOnScreen } from '../dom/text-geometry'
 import type { TextGroup } from './text-group'
 
 /** Where supported, `scrollMargin` also covers inner scrollers and frames. */
@@ -20,7 +21,7 @@ function findBoxAncestor(node: Text): Element {
 /** Knows which parts are on screen or within about a screen of it. */
 export class ViewportTracker {
   private readonly partsByGroup = new WeakMap<TextGroup, TrackedPart[]>()
-  private readonly partsByTarget = new WeakMap<Element, Set<TrackedPart>>()
+  private readonly partsByTarget = new Map<Element, Set<TrackedPart>>()
   private readonly nearbyTargets = new Set<Element>()
   private readonly observer = new IntersectionObserver(
     (entries) => this.handleIntersections(entries),
@@ -49,8 +50,16 @@ export class ViewportTracker {
       const targetParts = this.partsByTarget.get(part.target)
       targetParts?.delete(part)
       if (targetParts?.size) continue
+      this.partsByTarget.delete(part.target)
       this.nearbyTargets.delete(part.target)
       this.observer.unobserve(part.target)
+    }
+  }
+
+  /** Finds the targets on screen a frame before the observer reports them. */
+  detectVisibleTargets(): void {
+    for (const target of this.partsByTarget.keys()) {
+      if (isElementOnScreen(target)) this.nearbyTargets.add(target)
     }
   }
 

@@ -60,6 +60,16 @@ export function toViewportRect(rect: DOMRect, node: Element | Text): DOMRect {
   )
 }
 
+export function isRectOnScreen(rect: DOMRect): boolean {
+  return rect.bottom > 0 && rect.top < window.innerHeight
+}
+
+export function isElementOnScreen(element: Element): boolean {
+  return isRectOnScreen(
+    toViewportRect(element.getBoundingClientRect(), element),
+  )
+}
+
 /** The bounds in the viewport of `span`, or null when it is not rendered. */
 export function measureSpan(span: TextSpan): DOMRect | null {
   const ranges = createDisplayRanges(span)

@@ -26,8 +26,17 @@ function readRenderedText(span: TextSpan): string {
     : text
 }
 
+/** Merges consecutive spans of a node, so that a word in it is one span. */
 export function appendSpan(textMap: TextMap, span: TextSpan): void {
-  textMap.entries.push({ span, textOffset: textMap.text.length })
+  const lastEntry = textMap.entries.at(-1)
+  const continuesLastEntry =
+    lastEntry?.span.node === span.node &&
+    lastEntry.span.endOffset === span.startOffset
+  if (continuesLastEntry) {
+    lastEntry.span = { ...lastEntry.span, endOffset: span.endOffset }
+  } else {
+    textMap.entries.push({ span, textOffset: textMap.text.length })
+  }
   textMap.text += readRenderedText(span)
 }
 

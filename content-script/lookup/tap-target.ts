@@ -35,8 +35,9 @@ function canHostOpen({ href }: HTMLAnchorElement): boolean {
 
 /** A short link with no unlinked Chinese text in its line, such as 下一章. */
 function isNavigationLink(link: HTMLAnchorElement): boolean {
-  const labelLength = link.innerText.match(/[\p{L}\p{N}]/gu)?.length ?? 0
-  if (labelLength > MAX_NAVIGATION_LABEL_LENGTH) return false
+  const label = link.innerText.match(/[\p{L}\p{N}]/gu)
+  // A link with no label of its own is stretched over the text of a card.
+  if (!label || label.length > MAX_NAVIGATION_LABEL_LENGTH) return false
   return [...walkInlineText(link, 'previous'), ...walkInlineText(link, 'next')]
     .filter((node) => !node.parentElement?.closest('a[href]'))
     .every((node) => !containsHan(getSourceText(node)))

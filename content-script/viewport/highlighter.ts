@@ -1,7 +1,7 @@
 import type { HighlightKind } from '@/core/protocol/host-messages'
 
 import type { TextSpan } from '../dom/source-text'
-import { measureSpan } from '../dom/text-geometry'
+import { isRectOnScreen, measureSpan } from '../dom/text-geometry'
 import { HighlightLayer } from './highlight-layer'
 import { TextRevealer } from './text-revealer'
 
@@ -42,7 +42,7 @@ export class Highlighter {
     for (const layer of Object.values(this.layers)) {
       const span = layer.getFirstSpan()
       const rect = span && measureSpan(span)
-      if (rect && rect.bottom > 0 && rect.top < window.innerHeight) return span
+      if (rect && isRectOnScreen(rect)) return span
     }
     return null
   }

@@ -2,6 +2,7 @@ import { getSourceText, type TextSpan } from '../dom/source-text'
 import {
   bisectRange,
   getCharacterRange,
+  isRectOnScreen,
   measureSpan,
 } from '../dom/text-geometry'
 import { findTextOffset, type TextMap } from '../dom/text-map'
@@ -18,7 +19,7 @@ export function findFirstVisibleCharacter(spans: TextSpan[]): TextSpan | null {
   for (const span of spans) {
     const rect = measureSpan(span)
     if (!isUnread(rect) || rect.right <= 0) continue
-    const isOnScreen = rect.top < window.innerHeight
+    const isOnScreen = isRectOnScreen(rect)
     // Text below the screen counts only while the screen shows none.
     if ((firstSpan && !isOnScreen) || isPinned(span.node)) continue
     firstSpan = span
