@@ -1,3 +1,5 @@
+import type { TranslationLanguage } from '../api/api-client'
+
 export const INTERFACE_LANGUAGES = [
   'en',
   'zh-Hans',
@@ -16,3 +18,63 @@ export const INTERFACE_LANGUAGES = [
 ] as const
 
 export type InterfaceLanguage = (typeof INTERFACE_LANGUAGES)[number]
+export type NativeLanguage = 'en' | TranslationLanguage
+
+/** Each definition language's own name. English needs no translation. */
+export const NATIVE_LANGUAGE_NAMES: Record<NativeLanguage, string> = {
+  en: 'English',
+  ar: 'العربية',
+  bg: 'Български',
+  bn: 'বাংলা',
+  cs: 'Čeština',
+  da: 'Dansk',
+  de: 'Deutsch',
+  el: 'Ελληνικά',
+  es: 'Español',
+  fa: 'فارسی',
+  fi: 'Suomi',
+  fil: 'Filipino',
+  fr: 'Français',
+  he: 'עברית',
+  hi: 'हिन्दी',
+  hr: 'Hrvatski',
+  hu: 'Magyar',
+  id: 'Bahasa Indonesia',
+  it: 'Italiano',
+  ja: '日本語',
+  kk: 'Қазақша',
+  km: 'ខ្មែរ',
+  ko: '한국어',
+  lo: 'ລາວ',
+  mn: 'Монгол',
+  ms: 'Bahasa Melayu',
+  my: 'မြန်မာ',
+  nb: 'Norsk bokmål',
+  ne: 'नेपाली',
+  nl: 'Nederlands',
+  pl: 'Polski',
+  pt: 'Português',
+  ro: 'Română',
+  ru: 'Русский',
+  sk: 'Slovenčina',
+  sr: 'Српски',
+  sv: 'Svenska',
+  sw: 'Kiswahili',
+  ta: 'தமிழ்',
+  th: 'ไทย',
+  tr: 'Türkçe',
+  uk: 'Українська',
+  ur: 'اردو',
+  uz: 'Oʻzbekcha',
+  vi: 'Tiếng Việt',
+}
+
+export const NATIVE_LANGUAGES = Object.keys(
+  NATIVE_LANGUAGE_NAMES,
+) as NativeLanguage[]
+
+const RIGHT_TO_LEFT_LANGUAGES: NativeLanguage[] = ['ar', 'fa', 'he', 'ur']
+
+export function getTextDirection(language: NativeLanguage): 'ltr' | 'rtl' {
+  return RIGHT_TO_LEFT_LANGUAGES.includes(language) ? 'rtl' : 'ltr'
+}

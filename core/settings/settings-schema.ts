@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { INTERFACE_LANGUAGES } from './languages'
+import { INTERFACE_LANGUAGES, NATIVE_LANGUAGES } from './languages'
 
 /** Each field has its own `catch`, so an invalid value resets only itself. */
 export const settingsSchema = z.object({
@@ -20,7 +20,7 @@ export const settingsSchema = z.object({
   autoSave: z.boolean().catch(true),
 
   defMode: z.enum(['en', 'native', 'both']).catch('en'),
-  nativeLang: z.string().catch('en'),
+  nativeLang: z.enum(NATIVE_LANGUAGES).catch('en'),
 
   ttsEngine: z.enum(['kokoro', 'qwen3']).catch('kokoro'),
   ttsSpeed: z.number().min(0.5).max(2).catch(1),
