@@ -92,6 +92,13 @@ export default defineConfig([
     },
   },
   {
+    // Playwright reads a fixture's dependencies from its first parameter.
+    files: ['e2e/**'],
+    rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

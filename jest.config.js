@@ -1,7 +1,11 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' }
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/'],
+}
 
-/** Plain TypeScript, tested in Node without the React Native environment. */
+/** `*.test.ts` files test plain TypeScript, in Node. */
 const coreProject = {
+  ...sharedOptions,
   displayName: 'core',
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
   transform: {
@@ -10,8 +14,38 @@ const coreProject = {
       { configFile: false, presets: ['babel-preset-expo'] },
     ],
   },
-  moduleNameMapper,
-  modulePathIgnorePatterns: ['<rootDir>/server/'],
 }
 
-module.exports = { projects: [coreProject] }
+/** Packages that publish untranspiled or ES module code. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@expo',
+  '@formatjs',
+  '@gluestack',
+  '@legendapp',
+  '@react-native',
+  '@shopify/flash-list',
+  'expo',
+  'standard-navigation',
+]
+
+/** `*.test.tsx` files test screens, once for each platform. */
+function createScreenProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    clearMocks: true,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-mocks.tsx'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    ],
+  }
+}
+
+module.exports = {
+  // A screen test's first render also compiles the whole app.
+  testTimeout: 120_000,
+  projects: [coreProject, ...['ios', 'android'].map(createScreenProject)],
+}

@@ -17,6 +17,11 @@ export default defineConfig({
     { name: 'webkit', testDir: 'e2e/page' },
     { name: 'app', testDir: 'e2e/app' },
     { name: 'extension', testDir: 'e2e/extension' },
-    { name: 'screenshots', testDir: 'e2e/screenshots' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 180_000,
+      use: { deviceScaleFactor: 2, actionTimeout: 15_000 },
+    },
   ],
 })

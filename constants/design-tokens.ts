@@ -9,6 +9,8 @@ const LIGHT_COLORS = {
   raised: '#FFFFFF',
   fill: '#EEF1F5',
   border: '#E2E8F0',
+  /** A switch that is off, and a sheet's handle. */
+  track: '#CBD3DE',
   foreground: '#111827',
   muted: '#5F6B7C',
   accent: '#2563EB',
@@ -48,7 +50,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
       3: '#1D5FD6',
       4: '#7438D9',
       5: '#B81E8A',
-      6: '#B35A00',
+      6: '#A65300',
       7: '#C0182B',
     },
     highlights: { lookup: '#2563EB38', speech: '#FACC1566' },
@@ -62,6 +64,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
       raised: '#3A475C',
       fill: '#263040',
       border: '#2A3444',
+      track: '#46546B',
       foreground: '#F1F5F9',
       muted: '#9AA5B5',
       accent: '#7DB2FF',
@@ -92,7 +95,10 @@ export const PALETTES: Record<ColorScheme, Palette> = {
   },
 }
 
-export const SCRIM_COLOR = '#0F141C'
+/** The strongest tint of a level's color on which that color keeps 4.5:1. */
+export const LEVEL_TINT_ALPHA = 0.1
+
+export const SCRIM_COLOR = '#000000'
 export const SHEET_SHADOW = '0 -6px 28px rgba(15, 20, 28, 0.18)'
 export const FLOATING_SHADOW = '0 6px 24px rgba(15, 20, 28, 0.18)'
 

@@ -1,0 +1,5 @@
+declare module '*.dict' {
+  /** Metro's id for the asset. */
+  const assetId: number
+  export default assetId
+}

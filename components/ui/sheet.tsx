@@ -1,0 +1,127 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { Portal } from '@gorhom/portal'
+import { useIsFocused } from 'expo-router'
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import Animated, { FadeOutDown } from 'react-native-reanimated'
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context'
+
+import { SIZES } from '@/constants/design-tokens'
+import { getReadingSheetHeight } from '@/utils/sheet.helpers'
+import { useBackHandler } from '@/utils/use-back-handler'
+
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetFooter,
+  SheetFooterContext,
+  SheetHandle,
+} from './sheet-parts'
+import { Text } from './text'
+
+const EXIT_ANIMATION = FadeOutDown.duration(150)
+const TOP_MARGIN = 24
+
+type SheetProps = {
+  onClose: () => void
+  /** A scrollable from `@gorhom/bottom-sheet`, and any fixed header. */
+  children: ReactNode
+  /** Pinned to the bottom, above the safe area. */
+  footer?: ReactNode
+  /**
+   * `modal` fits its content and dims the screen. `reading` and `list` cover
+   * about half of it and leave the rest usable; `reading` can be dragged up.
+   */
+  variant: 'modal' | 'reading' | 'list'
+  label: string
+}
+
+function VisibleSheet({
+  variant,
+  label,
+  onClose,
+  children,
+  footer,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets()
+  const frame = useSafeAreaFrame()
+  const sideMargin = Math.max(0, (frame.width - SIZES.maxContentWidth) / 2)
+  const isModal = variant === 'modal'
+  const snapPoints = useMemo(() => {
+    const height = getReadingSheetHeight(frame.height)
+    return { modal: [], reading: [height, '100%'], list: [height] }[variant]
+  }, [frame.height, variant])
+
+  useBackHandler(onClose)
+  useEffect(() => Keyboard.dismiss(), [])
+
+  return (
+    <Portal>
+      <Animated.View
+        role='dialog'
+        aria-label={label}
+        exiting={EXIT_ANIMATION}
+        accessibilityViewIsModal={isModal}
+        onAccessibilityEscape={onClose}
+        pointerEvents='box-none'
+        style={StyleSheet.absoluteFill}>
+        <SheetFooterContext value={footer}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableDynamicSizing={isModal}
+            snapPoints={snapPoints}
+            topInset={insets.top + TOP_MARGIN}
+            style={{ marginHorizontal: sideMargin }}
+            backdropComponent={isModal ? SheetBackdrop : undefined}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            footerComponent={SheetFooter}
+            onClose={onClose}>
+            {children}
+          </BottomSheet>
+        </SheetFooterContext>
+      </Animated.View>
+    </Portal>
+  )
+}
+
+/**
+ * A bottom sheet over the whole app. It is open for as long as it is rendered,
+ * and hidden while another screen covers its own.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return useIsFocused() ? <VisibleSheet {...props} /> : null
+}
+
+type MenuSheetProps = Omit<SheetProps, 'variant' | 'label'> & { title: string }
+
+/** A modal sheet with a title above its rows. */
+export function MenuSheet({
+  title,
+  children,
+  ...sheetProps
+}: MenuSheetProps): ReactElement {
+  return (
+    <Sheet variant='modal' label={title} {...sheetProps}>
+      <BottomSheetScrollView enableFooterMarginAdjustment>
+        <View className='px-1 pb-4'>
+          <Text
+            role='heading'
+            size='header'
+            font='semibold'
+            numberOfLines={2}
+            className='px-4 pb-2 pt-1'>
+            {title}
+          </Text>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </Sheet>
+  )
+}
