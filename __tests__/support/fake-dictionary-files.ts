@@ -1,0 +1,5 @@
+import { dictionaryBytes } from './dictionary'
+
+export function createFakeDictionaryFiles() {
+  return { readBundled: async () => dictionaryBytes }
+}

@@ -1,0 +1,3 @@
+export function createFakeUserFiles() {
+  return { shareFile: jest.fn(async () => {}) }
+}

@@ -1,0 +1,3 @@
+export { AppStack as default } from '@/components/app/app-stack'
+
+export const unstable_settings = { anchor: 'index' }

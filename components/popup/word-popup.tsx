@@ -1,0 +1,87 @@
+import {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet'
+import { type ReactElement, useEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { PopupSession } from '@/core/reader/popup-session'
+import { getReservedFolderNames } from '@/i18n/folder-names'
+import { useObservableState } from '@/utils/use-observable'
+
+import { FolderPickerSheet } from '../folders/folder-picker-sheet'
+import { Sheet } from '../ui/sheet'
+import { LinkButton } from './link-button'
+import { PopupBody } from './popup-body'
+import { WordActions } from './word-actions'
+
+type Props = { popup: PopupSession; onOpenUrl: (url: string) => void }
+
+/** Renders nothing while `popup` is closed. */
+export function WordPopup({ popup, onOpenUrl }: Props): ReactElement | null {
+  const { t } = useTranslation()
+  const state = useObservableState(popup)
+  const content = state?.content
+  // Holding the content closes the picker when another word replaces it.
+  const [pickerContent, setPickerContent] = useState<typeof content>()
+
+  const scrollView = useRef<BottomSheetScrollViewMethods>(null)
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false })
+  }, [content])
+
+  if (!state) return null
+  const { origin, status } = state
+
+  const footer = (
+    <View className='gap-2'>
+      {origin?.linkUrl ? (
+        <LinkButton
+          label={t('popup.openLink')}
+          url={origin.linkUrl}
+          onOpenUrl={(url) => {
+            popup.close()
+            onOpenUrl(url)
+          }}
+        />
+      ) : null}
+      {content?.kind === 'word' && (
+        <WordActions
+          status={status}
+          onToggleSaved={popup.toggleSaved}
+          onToggleKnown={popup.toggleKnown}
+          onPickFolder={() => setPickerContent(content)}
+        />
+      )}
+    </View>
+  )
+
+  return (
+    <>
+      <Sheet
+        variant='reading'
+        label={t('popup.label')}
+        footer={footer}
+        onClose={popup.close}>
+        <BottomSheetScrollView ref={scrollView} enableFooterMarginAdjustment>
+          <View className='gap-3.5 px-5 pb-3'>
+            <PopupBody state={state} popup={popup} onOpenUrl={onOpenUrl} />
+          </View>
+        </BottomSheetScrollView>
+      </Sheet>
+      {pickerContent === content && status && (
+        <FolderPickerSheet
+          title={t('folders.saveTo')}
+          folders={status.folders}
+          value={status.savedWord ? status.folderId : null}
+          onSelect={popup.saveToFolder}
+          onCreate={(name) =>
+            popup.saveToNewFolder(name, getReservedFolderNames(t))
+          }
+          onClose={() => setPickerContent(undefined)}
+        />
+      )}
+    </>
+  )
+}

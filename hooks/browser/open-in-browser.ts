@@ -1,0 +1,10 @@
+import { router } from 'expo-router'
+
+import { browserActions } from '@/controllers/stores/browser.store'
+import type { PageSource } from '@/core/browser/tab-history'
+
+/** Shows `source` in the Browser tab, from any other screen. */
+export function openInBrowser(source: PageSource): void {
+  browserActions.openPage(source)
+  router.dismissTo('/')
+}
