@@ -53,7 +53,11 @@ export function createAppDriver(page: Page, previewUrl: string) {
       await page.goto(`${previewUrl}/metadata.json`)
       await writeRecords({ 'setting:onboardingCompleted': true, ...records })
       await page.goto(previewUrl + path)
-      await page.getByRole('heading').first().waitFor()
+      await page
+        .getByRole('heading')
+        .or(page.getByRole('tab'))
+        .first()
+        .waitFor()
     },
 
     readRecords: (keyPrefix: string, store: StoreName = 'records') =>
