@@ -4,7 +4,7 @@ import type { Dictionary } from './format'
 export const CHARACTER_SCRIPTS = { shared: 0, simplified: 1, traditional: 2 }
 
 /** Fewer characters are too little evidence of the script of the rest. */
-const MIN_CHARACTER_COUNT = 3
+const MIN_CHARACTER_COUNT = 4
 
 /** Whether `text` has characters that only `script` uses, and none of the other's. */
 export function isWrittenIn(

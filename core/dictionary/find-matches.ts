@@ -1,9 +1,7 @@
 import { containsHan } from '../text/han'
 import type { Dictionary } from './format'
 import { normalizeText, restoreOffsets } from './normalize-text'
-import { selectWordIndex } from './readings'
-import { scanText, type Span, UNKNOWN_HAN_SPAN } from './scan-text'
-import { createToken } from './segment-text'
+import { createToken, segmentText } from './segment-text'
 import { findValue } from './trie'
 import type { Token } from './types'
 import { getDefaultWordIndex, getWordIndexes, getWordPinyin } from './words'
@@ -28,10 +26,8 @@ function findCoveringTokens(
       const headword = text.slice(start, start + length)
       const value = findValue(dictionary.headwords, headword)
       if (value === null || !containsHan(headword)) continue
-      const span = { startOffset: start, endOffset: start + length, value }
-      tokens.push(
-        createToken(dictionary, span, getDefaultWordIndex(dictionary, value)),
-      )
+      const wordIndex = getDefaultWordIndex(dictionary, value)
+      tokens.push(createToken(dictionary, wordIndex, start, start + length))
     }
   }
   return tokens
@@ -72,7 +68,7 @@ function splitIntoCharacters(
       value,
       syllables[index] ?? '',
     )
-    return createToken(dictionary, { startOffset, endOffset, value }, wordIndex)
+    return createToken(dictionary, wordIndex, startOffset, endOffset)
   })
 }
 
@@ -94,15 +90,12 @@ export function findMatches(
   const normalized = normalizeText(dictionary, text)
   const normalizedOffset =
     normalized.sourceOffsets?.findIndex((source) => source >= offset) ?? offset
-  const spans = scanText(dictionary, normalized.text)
-  const spanIndex = spans.findIndex(
-    (span) =>
-      span.startOffset <= normalizedOffset && normalizedOffset < span.endOffset,
+  const token = segmentText(dictionary, normalized.text).find(
+    ({ startOffset, endOffset }) =>
+      startOffset <= normalizedOffset && normalizedOffset < endOffset,
   )
-  if (spanIndex < 0 || spans[spanIndex].value < UNKNOWN_HAN_SPAN) return []
+  if (!token) return []
 
-  const wordIndex = selectWordIndex(dictionary, spans, spanIndex)
-  const token = createToken(dictionary, spans[spanIndex], wordIndex)
   const matches = [
     token,
     ...findCoveringTokens(dictionary, normalized.text, normalizedOffset),

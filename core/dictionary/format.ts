@@ -1,5 +1,6 @@
 // The layout of the dictionary file, shared by its reader and its build.
 // docs/dictionary.md describes each section.
+import type { Token } from './types'
 
 export const DICTIONARY_FORMAT_VERSION = 1
 
@@ -91,6 +92,8 @@ export type Dictionary = DictionaryTables & {
   wordCount: number
   /** Numbered syllables, by syllable id. */
   syllables: string[]
+  /** A cache by word index, for the most common words only. */
+  tokenTemplates: (Token | null)[]
 }
 
 type SectionDescriptor = {

@@ -5,9 +5,9 @@ import { applyReplacements } from './replacement-map'
 const INVISIBLE_CHARACTER =
   /[\u00ad\u200b-\u200f\u2060\ufe00-\ufe0f\ufeff]|\udb40[\udd00-\uddef]/g
 
-/** The invisible characters, and the blocks that `lookalikes` has keys in. */
-const IRREGULAR_CHARACTER =
-  /[\u00ad\u200b-\u200f\u2060\u2e80-\u2fdf\udb40\uf900-\ufaff\ufe00-\ufe0f\ufeff\uff10-\uff19\uff21-\uff3a\uff41-\uff5a]/
+/** The blocks that `dictionary.lookalikes` has keys in. */
+const LOOKALIKE_CHARACTER =
+  /[\u2e80-\u2fdf\uf900-\ufaff\uff10-\uff19\uff21-\uff3a\uff41-\uff5a]/g
 
 export type NormalizedText = {
   text: string
@@ -25,18 +25,20 @@ export function normalizeText(
   dictionary: Dictionary,
   source: string,
 ): NormalizedText {
-  if (!IRREGULAR_CHARACTER.test(source)) {
-    return { text: source, sourceOffsets: null }
-  }
   // Each look-alike and its replacement are one code unit long.
-  const plainText = applyReplacements(dictionary.lookalikes, source)
+  const plainText = source.replace(LOOKALIKE_CHARACTER, (character) =>
+    applyReplacements(dictionary.lookalikes, character),
+  )
+  if (plainText.search(INVISIBLE_CHARACTER) < 0) {
+    return { text: plainText, sourceOffsets: null }
+  }
+
   const sourceOffsets: number[] = []
   let offset = 0
   for (const match of plainText.matchAll(INVISIBLE_CHARACTER)) {
     while (offset < match.index) sourceOffsets.push(offset++)
     offset += match[0].length
   }
-  if (offset === 0) return { text: plainText, sourceOffsets: null }
   while (offset < plainText.length) sourceOffsets.push(offset++)
   return { text: plainText.replace(INVISIBLE_CHARACTER, ''), sourceOffsets }
 }

@@ -13,6 +13,9 @@ import {
 } from './format'
 import { decodeText } from './tables'
 
+/** Covers nearly all running text, and holds under 2 MB when full. */
+const TOKEN_CACHE_SIZE = 16_000
+
 function assertEqual(name: string, actual: number, expected: number): void {
   if (actual !== expected) {
     throw new Error(
@@ -133,5 +136,6 @@ export function openDictionary(bytes: Uint8Array): Dictionary {
     version: header[HEADER_FIELDS.version],
     wordCount: tables.words.entryIndexes.length,
     syllables: decodeText(tables.syllableNames.text).split(' '),
+    tokenTemplates: new Array(TOKEN_CACHE_SIZE).fill(null),
   }
 }

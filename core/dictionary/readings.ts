@@ -1,14 +1,9 @@
 // Applies the rules of data/readings.tsv, which choose a homograph's reading
 // from the spans around it.
+import { isHanCodePoint } from '../text/han'
 import type { Dictionary } from './format'
-import {
-  LATIN_SPAN,
-  NUMBER_SPAN,
-  PUNCTUATION_SPAN,
-  type Span,
-  UNKNOWN_HAN_SPAN,
-} from './scan-text'
 import { findSortedIndex } from './tables'
+import { type Spans, UNMATCHED } from './trie'
 import { getDefaultWordIndex } from './words'
 
 /** The bit of each class in `words.classes` and `conditions.classMasks`. */
@@ -47,44 +42,65 @@ export const CONTEXT_POSITIONS = [
   { name: 'near', first: -10, last: 10, endsAtBoundary: false },
 ]
 
-const SPAN_CLASSES = new Map([
-  [UNKNOWN_HAN_SPAN, WORD_CLASSES.single | WORD_CLASSES.fragment],
-  [NUMBER_SPAN, WORD_CLASSES.numeral],
-  [LATIN_SPAN, WORD_CLASSES.latin],
-  [PUNCTUATION_SPAN, WORD_CLASSES.boundary],
-])
+/** These belong to no class, and do not end a clause. */
+const QUOTATION_MARKS = '"“”‘’「」『』《》〈〉'
 
-function isSpanAccepted(
-  dictionary: Dictionary,
-  conditionIndex: number,
-  spanValue: number,
-): boolean {
-  const classMask = dictionary.conditions.classMasks[conditionIndex]
-  if (spanValue < 0)
-    return ((SPAN_CLASSES.get(spanValue) ?? 0) & classMask) !== 0
-
-  const wordIndex = getDefaultWordIndex(dictionary, spanValue)
-  if ((dictionary.words.classes[wordIndex] & classMask) !== 0) return true
-  const { starts, items } = dictionary.conditionWords
-  const end = starts[conditionIndex + 1]
-  return findSortedIndex(items, wordIndex, starts[conditionIndex], end) >= 0
+function getCharacterClasses(character: string): number {
+  if (character >= '0' && character <= '9') return WORD_CLASSES.numeral
+  const lowerCase = character.toLowerCase()
+  if (lowerCase >= 'a' && lowerCase <= 'z') return WORD_CLASSES.latin
+  if (QUOTATION_MARKS.includes(character)) return 0
+  return isHanCodePoint(character.charCodeAt(0))
+    ? WORD_CLASSES.single | WORD_CLASSES.fragment
+    : WORD_CLASSES.boundary
 }
 
+/** An unmatched span counts as its character that is nearest the homograph. */
+function getUnmatchedClasses(
+  { text, offsets }: Spans,
+  index: number,
+  distance: number,
+): number {
+  const content = text.slice(offsets[index], offsets[index + 1]).trim()
+  if (content === '') return WORD_CLASSES.boundary
+  return getCharacterClasses(content[distance < 0 ? content.length - 1 : 0])
+}
+
+/** Whether a span at the condition's position has a listed class or word. */
 function hasAcceptedSpan(
   dictionary: Dictionary,
   conditionIndex: number,
-  spans: Span[],
+  spans: Spans,
   spanIndex: number,
 ): boolean {
+  const { conditions, conditionWords, words } = dictionary
   const { first, last, endsAtBoundary } =
-    CONTEXT_POSITIONS[dictionary.conditions.items[conditionIndex]]
+    CONTEXT_POSITIONS[conditions.items[conditionIndex]]
+  const wordStart = conditionWords.starts[conditionIndex]
+  const wordEnd = conditionWords.starts[conditionIndex + 1]
   const step = first > last ? -1 : 1
   for (let distance = first; distance !== last + step; distance += step) {
     const index = spanIndex + distance
-    const value =
-      index >= 0 && index < spans.length ? spans[index].value : PUNCTUATION_SPAN
-    if (isSpanAccepted(dictionary, conditionIndex, value)) return true
-    if (endsAtBoundary && value === PUNCTUATION_SPAN) return false
+    let classes = WORD_CLASSES.boundary
+    if (index >= 0 && index < spans.values.length) {
+      if (spans.values[index] === UNMATCHED) {
+        classes = getUnmatchedClasses(spans, index, distance)
+      } else {
+        const wordIndex = getDefaultWordIndex(dictionary, spans.values[index])
+        if (
+          findSortedIndex(
+            conditionWords.items,
+            wordIndex,
+            wordStart,
+            wordEnd,
+          ) >= 0
+        )
+          return true
+        classes = words.classes[wordIndex]
+      }
+    }
+    if ((classes & conditions.classMasks[conditionIndex]) !== 0) return true
+    if (endsAtBoundary && classes === WORD_CLASSES.boundary) return false
   }
   return false
 }
@@ -92,7 +108,7 @@ function hasAcceptedSpan(
 function isRuleSatisfied(
   dictionary: Dictionary,
   ruleIndex: number,
-  spans: Span[],
+  spans: Spans,
   spanIndex: number,
 ): boolean {
   const { starts, isNegated } = dictionary.conditions
@@ -106,18 +122,16 @@ function isRuleSatisfied(
 }
 
 /**
- * The word that the headword at `spanIndex` stands for: that of the first rule
+ * The word that the homograph at `spanIndex` stands for: that of the first rule
  * whose conditions all hold, or else its default.
  */
-export function selectWordIndex(
+export function resolveHomograph(
   dictionary: Dictionary,
-  spans: Span[],
+  spans: Spans,
   spanIndex: number,
 ): number {
-  const { value } = spans[spanIndex]
+  const value = spans.values[spanIndex]
   const homographIndex = value - dictionary.wordCount
-  if (homographIndex < 0) return value
-
   const { starts, items } = dictionary.rules
   const end = starts[homographIndex + 1]
   for (let index = starts[homographIndex]; index < end; index++) {

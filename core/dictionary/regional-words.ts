@@ -1,6 +1,11 @@
 import type { Dictionary, ReplacementMap } from './format'
-import { scanText } from './scan-text'
-import { findLongestMatch, type TrieMatch } from './trie'
+import { findValue, hasPrefix, matchKeys, UNMATCHED } from './trie'
+
+export type RegionalWord = {
+  startOffset: number
+  endOffset: number
+  value: number
+}
 
 /** No token contains one of these, so a clause can be segmented on its own. */
 export const CLAUSE_DELIMITERS = '，。、；：！？\n'
@@ -17,31 +22,23 @@ function findClauseEnd(text: string, offset: number): number {
   return end
 }
 
-/** The longest keys that start and end on the clause's word boundaries. */
-function findClauseMatches(
-  dictionary: Dictionary,
+/** The longest key from the boundary at `startIndex` to a later boundary. */
+function findLongestWord(
   vocabulary: ReplacementMap,
-  clause: string,
-): TrieMatch[] {
-  const spans = scanText(dictionary, clause)
-  const matches: TrieMatch[] = []
-  for (let index = 0; index < spans.length; index++) {
-    const { startOffset } = spans[index]
-    let match = findLongestMatch(vocabulary, clause, startOffset, clause.length)
-    while (match !== null) {
-      let lastIndex = index
-      while (spans[lastIndex].endOffset < match.endOffset) lastIndex++
-      if (spans[lastIndex].endOffset === match.endOffset) {
-        matches.push(match)
-        index = lastIndex
-        break
-      }
-      if (lastIndex === index) break
-      const { endOffset } = spans[lastIndex - 1]
-      match = findLongestMatch(vocabulary, clause, startOffset, endOffset)
-    }
+  text: string,
+  boundaries: number[],
+  startIndex: number,
+): RegionalWord | null {
+  const startOffset = boundaries[startIndex]
+  let word: RegionalWord | null = null
+  for (let index = startIndex + 1; index < boundaries.length; index++) {
+    const endOffset = boundaries[index]
+    const key = text.slice(startOffset, endOffset)
+    if (!hasPrefix(vocabulary, key)) break
+    const value = findValue(vocabulary, key)
+    if (value !== null) word = { startOffset, endOffset, value }
   }
-  return matches
+  return word
 }
 
 /**
@@ -52,27 +49,28 @@ export function findRegionalWords(
   dictionary: Dictionary,
   vocabulary: ReplacementMap,
   text: string,
-): TrieMatch[] {
-  const { rootChildren } = vocabulary
-  const { length } = text
-  const matches: TrieMatch[] = []
-  for (let offset = 0; offset < length; offset++) {
-    if (
-      rootChildren[text.charCodeAt(offset)] === 0 ||
-      findLongestMatch(vocabulary, text, offset, length) === null
-    ) {
-      continue
-    }
+): RegionalWord[] {
+  const candidates = matchKeys(vocabulary, text)
+  const words: RegionalWord[] = []
+  let clauseEnd = 0
+  let wordEnd = 0
+  candidates.values.forEach((value, candidateIndex) => {
+    const offset = candidates.offsets[candidateIndex]
+    if (value === UNMATCHED || offset < clauseEnd) return
     const clauseStart = findClauseStart(text, offset)
-    offset = findClauseEnd(text, offset)
-    const clause = text.slice(clauseStart, offset)
-    for (const match of findClauseMatches(dictionary, vocabulary, clause)) {
-      matches.push({
-        startOffset: clauseStart + match.startOffset,
-        endOffset: clauseStart + match.endOffset,
-        value: match.value,
-      })
+    clauseEnd = findClauseEnd(text, offset)
+    const spans = matchKeys(
+      dictionary.headwords,
+      text.slice(clauseStart, clauseEnd),
+    )
+    const boundaries = spans.offsets.map((boundary) => clauseStart + boundary)
+    for (let index = 0; index < boundaries.length; index++) {
+      if (boundaries[index] < wordEnd) continue
+      const word = findLongestWord(vocabulary, text, boundaries, index)
+      if (word === null) continue
+      words.push(word)
+      wordEnd = word.endOffset
     }
-  }
-  return matches
+  })
+  return words
 }

@@ -1,5 +1,5 @@
 import type { ReplacementMap } from './format'
-import { findLongestMatch } from './trie'
+import { matchKeys, UNMATCHED } from './trie'
 
 export function getReplacement(map: ReplacementMap, value: number): string {
   const { starts, items } = map
@@ -12,23 +12,13 @@ export function getReplacement(map: ReplacementMap, value: number): string {
 
 /** Replaces the keys of `map` in `text`, by forward maximum matching. */
 export function applyReplacements(map: ReplacementMap, text: string): string {
-  const { rootChildren } = map
-  const { length } = text
+  const { offsets, values } = matchKeys(map, text)
   let output = ''
-  let copiedOffset = 0
-  let offset = 0
-  while (offset < length) {
-    const match =
-      rootChildren[text.charCodeAt(offset)] === 0
-        ? null
-        : findLongestMatch(map, text, offset, length)
-    if (match === null) {
-      offset++
-      continue
-    }
+  for (let index = 0; index < values.length; index++) {
     output +=
-      text.slice(copiedOffset, offset) + getReplacement(map, match.value)
-    offset = copiedOffset = match.endOffset
+      values[index] === UNMATCHED
+        ? text.slice(offsets[index], offsets[index + 1])
+        : getReplacement(map, values[index])
   }
-  return output + text.slice(copiedOffset)
+  return output
 }

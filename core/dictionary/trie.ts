@@ -7,10 +7,22 @@
 import type { Trie } from './format'
 import { findSortedIndex } from './tables'
 
-export type TrieMatch = {
-  startOffset: number
-  endOffset: number
-  value: number
+/** The value of a span that matches no key. */
+export const UNMATCHED = -1
+
+/** Span `index` is `text` from `offsets[index]` up to `offsets[index + 1]`. */
+export type Spans = { text: string; offsets: number[]; values: number[] }
+
+/**
+ * A label is a code unit times this odd number, modulo 2^16. That spreads a
+ * node's labels evenly, so a child's position can be interpolated.
+ */
+const LABEL_MULTIPLIER = 25033
+
+const ALPHANUMERIC = /[\da-z]/i
+
+export function getLabel(codeUnit: number): number {
+  return (codeUnit * LABEL_MULTIPLIER) & 0xffff
 }
 
 /** The node that `key` leads to, or a number below 1. */
@@ -18,7 +30,7 @@ function findNode(trie: Trie, key: string): number {
   const { labels, childStarts } = trie
   let node = key === '' ? 0 : trie.rootChildren[key.charCodeAt(0)]
   for (let offset = 1; offset < key.length && node > 0; offset++) {
-    const label = key.charCodeAt(offset)
+    const label = getLabel(key.charCodeAt(offset))
     node = findSortedIndex(
       labels,
       label,
@@ -38,37 +50,73 @@ export function findValue(trie: Trie, key: string): number | null {
   return node > 0 ? getNodeValue(trie, node) : null
 }
 
-/** The longest key at `startOffset` that ends at or before `maxEndOffset`. */
-export function findLongestMatch(
-  trie: Trie,
-  text: string,
-  startOffset: number,
-  maxEndOffset: number,
-): TrieMatch | null {
-  const { labels, childStarts, values } = trie
-  let storedValue = 0
-  let endOffset = startOffset
-  let offset = startOffset
-  let node = trie.rootChildren[text.charCodeAt(offset)]
-  while (node > 0) {
-    offset++
-    if (values[node] > 0) {
-      storedValue = values[node]
-      endOffset = offset
+export function hasPrefix(trie: Trie, prefix: string): boolean {
+  return findNode(trie, prefix) > 0
+}
+
+/**
+ * Splits `text` into keys and unmatched runs, by forward maximum matching.
+ *
+ * Segmentation and conversion spend their time here. The loop has no helper
+ * calls and allocates no objects, because Hermes optimizes neither away.
+ */
+export function matchKeys(trie: Trie, text: string): Spans {
+  const { rootChildren, labels, childStarts, values: nodeValues } = trie
+  const { length } = text
+  const offsets = new Array<number>(length + 1)
+  const values = new Array<number>(length)
+  offsets[0] = 0
+  let spanCount = 0
+  let matchedOffset = 0
+  let startOffset = 0
+
+  while (startOffset < length) {
+    const firstUnit = text.charCodeAt(startOffset)
+    let node = rootChildren[firstUnit]
+    // A key does not start inside a Latin word or a number: A股 in NBA股东.
+    if (
+      node === 0 ||
+      (firstUnit < 0x80 && ALPHANUMERIC.test(text.charAt(startOffset - 1)))
+    ) {
+      startOffset++
+      continue
     }
-    const firstChild = childStarts[node]
-    const childEnd = childStarts[node + 1]
-    if (firstChild === childEnd || offset >= maxEndOffset) break
-    node = findSortedIndex(
-      labels,
-      text.charCodeAt(offset),
-      firstChild,
-      childEnd,
-    )
+
+    let storedValue = nodeValues[node]
+    let endOffset = startOffset + 1
+    for (let offset = endOffset; offset < length; offset++) {
+      const firstChild = childStarts[node]
+      const childEnd = childStarts[node + 1]
+      if (firstChild === childEnd) break
+      const label = (text.charCodeAt(offset) * LABEL_MULTIPLIER) & 0xffff
+      node = firstChild + (((childEnd - firstChild) * label) >>> 16)
+      while (labels[node] > label && node > firstChild) node--
+      while (labels[node] < label && node + 1 < childEnd) node++
+      if (labels[node] !== label) break
+      if (nodeValues[node] > 0) {
+        storedValue = nodeValues[node]
+        endOffset = offset + 1
+      }
+    }
+
+    if (storedValue > 0) {
+      if (matchedOffset < startOffset) {
+        values[spanCount++] = UNMATCHED
+        offsets[spanCount] = startOffset
+      }
+      values[spanCount++] = storedValue - 1
+      offsets[spanCount] = matchedOffset = endOffset
+    }
+    startOffset = endOffset
   }
-  return storedValue === 0
-    ? null
-    : { startOffset, endOffset, value: storedValue - 1 }
+
+  if (matchedOffset < length) {
+    values[spanCount++] = UNMATCHED
+    offsets[spanCount] = length
+  }
+  offsets.length = spanCount + 1
+  values.length = spanCount
+  return { text, offsets, values }
 }
 
 /** The values of the keys that start with `prefix` and are longer than it. */

@@ -14,7 +14,9 @@ export type WordReference = MeasureWord
 
 /** Separates syllables, which definitions often write as `yi1mo2-yi1yang4`. */
 export function normalizePinyin(pinyin: string): string {
-  return pinyin.replace(/([a-z:][1-5])[-']?(?=[a-z])/gi, '$1 ')
+  return pinyin
+    .replace(/u : /g, 'u:')
+    .replace(/([a-z:][1-5])[-']?(?=[a-z])/gi, '$1 ')
 }
 
 function toWordReference(match: RegExpMatchArray): WordReference {

@@ -4,6 +4,7 @@ import type {
   TextTable,
   Trie,
 } from '@/core/dictionary/format'
+import { getLabel } from '@/core/dictionary/trie'
 
 export type Replacements = Map<string, string>
 
@@ -13,6 +14,9 @@ export type TrieKey = {
   /** An excluded key is found by exact lookup, but not by longest matching. */
   isExcluded?: boolean
 }
+
+/** The range of sorted keys that share their first `depth` code units. */
+type TrieNode = { codeUnit: number; depth: number; start: number; end: number }
 
 export function buildListStarts(lists: ArrayLike<unknown>[]): Uint32Array {
   const starts = new Uint32Array(lists.length + 1)
@@ -39,8 +43,9 @@ export function buildTrie(unsortedKeys: TrieKey[]): Trie {
   const keys = [...unsortedKeys].sort((left, right) =>
     left.key < right.key ? -1 : 1,
   )
-  // A node is the range of sorted keys that share their first `depth` units.
-  const nodes = [{ label: 0, depth: 0, start: 0, end: keys.length }]
+  const nodes: TrieNode[] = [
+    { codeUnit: 0, depth: 0, start: 0, end: keys.length },
+  ]
   const rootChildren = new Uint16Array(0x10000)
   const childStarts: number[] = []
   const values: number[] = []
@@ -54,19 +59,33 @@ export function buildTrie(unsortedKeys: TrieKey[]): Trie {
       values.push(0)
     }
     childStarts.push(nodes.length)
+    const children: TrieNode[] = []
     while (index < end) {
       const childStart = index
-      const label = keys[index].key.charCodeAt(depth)
-      while (index < end && keys[index].key.charCodeAt(depth) === label) index++
-      if (depth === 0) rootChildren[label] = nodes.length
-      nodes.push({ label, depth: depth + 1, start: childStart, end: index })
+      const codeUnit = keys[index].key.charCodeAt(depth)
+      while (index < end && keys[index].key.charCodeAt(depth) === codeUnit) {
+        index++
+      }
+      children.push({
+        codeUnit,
+        depth: depth + 1,
+        start: childStart,
+        end: index,
+      })
+    }
+    children.sort(
+      (left, right) => getLabel(left.codeUnit) - getLabel(right.codeUnit),
+    )
+    for (const child of children) {
+      if (depth === 0) rootChildren[child.codeUnit] = nodes.length
+      nodes.push(child)
     }
   }
   childStarts.push(nodes.length)
 
   return {
     rootChildren,
-    labels: Uint16Array.from(nodes, (node) => node.label),
+    labels: Uint16Array.from(nodes, (node) => getLabel(node.codeUnit)),
     childStarts: new Uint32Array(childStarts),
     values: new Int32Array(values),
   }
