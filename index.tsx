@@ -1,5 +1,5 @@
+import { requireHttpsUrl } from '@/core/api/https-url'
 import { registerApp } from '@/register-app'
-import { requireHttpsUrl } from '@/services/api-url.service'
 import { createDeviceServices } from '@/services/device-services'
 
 registerApp(

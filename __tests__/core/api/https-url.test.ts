@@ -1,4 +1,4 @@
-import { requireHttpsUrl } from '@/services/api-url.service'
+import { requireHttpsUrl } from '@/core/api/https-url'
 
 it('accepts an https address', () => {
   expect(requireHttpsUrl('https://api.example.com')).toBe(
