@@ -1,7 +1,7 @@
-import { type Dictionary, findWordById, segmentText } from '..'
+import { type Dictionary, findWordById } from '..'
 import type { ApiClient, TranslationLanguage } from '../api/api-client'
 import type { DictWord } from '../dictionary/types'
-import type { TextRange, WordAnnotation } from '../protocol/host-messages'
+import type { WordAnnotation } from '../protocol/host-messages'
 import {
   createWordRepository,
   type WordInput,
@@ -20,6 +20,7 @@ import { buildPrestudy, type PrestudyModel } from './build-prestudy'
 import type { LookupQuery } from './popup-matches'
 import type { PopupContent, PopupMatch, PopupModel } from './popup-model'
 import type { Preferences } from './preferences'
+import { findWordRanges, type WordRange } from './word-ranges'
 
 export type EntryInput = Omit<WordInput, 'word' | 'translation'> & {
   entryId: number
@@ -45,7 +46,7 @@ export type ReaderController = Pick<
   ) => Promise<string | null>
   isAnnotationOn: () => Promise<boolean>
   annotateTexts: (texts: string[]) => Promise<WordAnnotation[][]>
-  findWordRanges: (text: string) => Promise<TextRange[]>
+  findWordRanges: (text: string) => Promise<WordRange[]>
   buildPrestudy: (text: string) => Promise<PrestudyModel>
   saveEntries: (inputs: EntryInput[]) => Promise<void>
 }
@@ -103,7 +104,8 @@ export function createReaderController({
     annotateTexts: async (texts) =>
       texts.map((text) => annotateText(dictionary, text, getPreferences())),
 
-    findWordRanges: async (text) => segmentText(dictionary, text),
+    findWordRanges: async (text) =>
+      findWordRanges(dictionary, text, getPreferences().settings),
 
     async buildPrestudy(text) {
       // Without the storage, the list is still useful; saving reports the fault.
