@@ -1,3 +1,6 @@
 export function createFakeUserFiles() {
-  return { shareFile: jest.fn(async () => {}) }
+  return {
+    shareFile: jest.fn(async () => {}),
+    pickFile: jest.fn(async () => null),
+  }
 }

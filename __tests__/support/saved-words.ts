@@ -59,10 +59,11 @@ export function buildSavedWord(
 
 export function createTestRepository(storage = createMemoryStorage()) {
   const repository = createWordRepository({ storage, createId: randomUUID })
+  const readWordList = createWordListReader()
   return {
     storage,
     repository,
-    readWordList: createWordListReader(storage),
+    readWordList: () => readWordList(storage),
     readSavedWord: async (entryId: number) =>
       (await repository.getWordStatus(entryId)).savedWord,
     /** Returns the new folder's id. */

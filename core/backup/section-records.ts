@@ -1,5 +1,6 @@
 import type { RecordStorage } from '../storage/record-storage'
 import { parseJson } from '../storage/records'
+import { processInSlices } from '../time-slicing'
 import type { BackupSection } from './backup-section'
 
 /** Reads a section's records by id, except those that a restore would reject. */
@@ -10,7 +11,7 @@ export async function readSectionRecords(
   const keys = await storage.listKeys(section.keyPrefix)
   const values = await storage.readValues(keys)
   const records = new Map<string, unknown>()
-  keys.forEach((key, index) => {
+  await processInSlices(keys.entries(), ([index, key]) => {
     const id = key.slice(section.keyPrefix.length)
     const record = parseJson(section.schema, values[index])
     if (record !== null && section.isValidEntry(id, record))

@@ -1,5 +1,6 @@
 import * as z from 'zod'
 
+import { bookmarkBackupSection } from '../browser/bookmarks'
 import {
   foldFolderName,
   getNextFolderOrder,
@@ -110,7 +111,13 @@ const settings: BackupSection<unknown> = {
 }
 
 /** In merge and write order: a word's folder is written before the word. */
-export const BACKUP_SECTIONS = { folders, words, knownWords, settings }
+export const BACKUP_SECTIONS = {
+  folders,
+  words,
+  knownWords,
+  bookmarks: bookmarkBackupSection,
+  settings,
+}
 
 export type BackupSectionName = keyof typeof BACKUP_SECTIONS
 

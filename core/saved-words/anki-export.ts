@@ -77,3 +77,9 @@ export function formatAnkiExport(
     .map((card) => getCells(card, options).map(encodeCell).join('\t'))
     .join('\n')
 }
+
+/** Keeps only the letters and digits of `folderName`, so that it is never a path. */
+export function createExportFileName(folderName: string): string {
+  const nameParts = folderName.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? []
+  return `${['Diandu', ...nameParts].join('-')}.tsv`
+}

@@ -16,6 +16,13 @@ import {
   savedWordSchema,
 } from './schemas'
 
+/** A change to a key with one of these prefixes outdates a `WordList`. */
+export const WORD_LIST_KEY_PREFIXES = [
+  SAVED_WORD_KEY_PREFIX,
+  KNOWN_WORD_KEY_PREFIX,
+  FOLDER_KEY_PREFIX,
+]
+
 export type WordList = {
   /** Newest first. Each `folderId` is Auto-saved's or that of one of `folders`. */
   words: SavedWord[]
@@ -27,13 +34,12 @@ export type WordList = {
 
 /** The returned function parses only the records that changed since its last call. */
 function createRecordReader<Value>(
-  storage: RecordStorage,
   keyPrefix: string,
   schema: ZodType<Value>,
-): () => Promise<Value[]> {
+): (storage: RecordStorage) => Promise<Value[]> {
   let previousRecordsByJson = new Map<string | null, Value>()
 
-  return async () => {
+  return async (storage) => {
     const recordsByJson = new Map<string | null, Value>()
     const values = await storage.readValues(await storage.listKeys(keyPrefix))
     await processInSlices(values, (json) => {
@@ -54,30 +60,21 @@ function compareNewestFirst(left: KnownWord, right: KnownWord): number {
  * Returns a function that reads the whole list. It runs outside the repository's
  * queue and yields while it parses, so a lookup never waits for it.
  */
-export function createWordListReader(
+export function createWordListReader(): (
   storage: RecordStorage,
-): () => Promise<WordList> {
-  const readWords = createRecordReader(
-    storage,
-    SAVED_WORD_KEY_PREFIX,
-    savedWordSchema,
-  )
+) => Promise<WordList> {
+  const readWords = createRecordReader(SAVED_WORD_KEY_PREFIX, savedWordSchema)
   const readKnownWords = createRecordReader(
-    storage,
     KNOWN_WORD_KEY_PREFIX,
     knownWordSchema,
   )
-  const readFolders = createRecordReader(
-    storage,
-    FOLDER_KEY_PREFIX,
-    folderSchema,
-  )
+  const readFolders = createRecordReader(FOLDER_KEY_PREFIX, folderSchema)
 
-  return async () => {
+  return async (storage) => {
     const [words, knownWords, folders] = await Promise.all([
-      readWords(),
-      readKnownWords(),
-      readFolders(),
+      readWords(storage),
+      readKnownWords(storage),
+      readFolders(storage),
     ])
     const folderIds = new Set([
       AUTO_SAVED_FOLDER_ID,

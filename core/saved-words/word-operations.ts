@@ -31,6 +31,8 @@ import {
 
 const AUTO_SAVE_LOOKUP_COUNT = 2
 
+export type EntryTranslation = WordTranslation & { entryId: number }
+
 export type WordStatus = {
   savedWord: SavedWord | null
   isKnown: boolean
@@ -159,16 +161,20 @@ export async function moveWord(
   ])
 }
 
-export async function setTranslation(
-  context: RepositoryContext,
-  entryId: number,
-  translation: WordTranslation,
+export async function setTranslations(
+  { storage }: RepositoryContext,
+  translations: EntryTranslation[],
 ): Promise<void> {
-  const savedWord = await readSavedWord(context, entryId)
-  if (!savedWord) return
-  await context.storage.applyChanges([
-    createWordWrite(applyTranslation(savedWord, translation)),
-  ])
+  const { entries } = await readWordRecords(
+    storage,
+    translations.map(({ entryId }) => entryId),
+  )
+  const changes = entries.flatMap(({ savedWord }, index) =>
+    savedWord
+      ? createWordWrite(applyTranslation(savedWord, translations[index]))
+      : [],
+  )
+  if (changes.length > 0) await storage.applyChanges(changes)
 }
 
 export function setKnown(

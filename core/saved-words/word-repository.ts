@@ -15,6 +15,7 @@ import {
   type SavedWord,
 } from './schemas'
 import {
+  type EntryTranslation,
   getWordStatus,
   listEntryIds,
   moveWord,
@@ -22,7 +23,7 @@ import {
   restoreWord,
   saveWords,
   setKnown,
-  setTranslation,
+  setTranslations,
   unsaveWord,
   type WordStatus,
 } from './word-operations'
@@ -60,6 +61,8 @@ export type WordRepository = {
     entryId: number,
     translation: WordTranslation,
   ) => Promise<void>
+  /** Skips the words that are not saved. */
+  setTranslations: (translations: EntryTranslation[]) => Promise<void>
   setKnown: (
     entryId: number,
     options: { isKnown: boolean; word: DictWord },
@@ -102,6 +105,7 @@ export function createWordRepository(
   }
 
   const listEntryIdsByPrefix = serializeOperation(listEntryIds)
+  const writeTranslations = serializeOperation(setTranslations)
 
   return {
     getWordStatus: serializeOperation(getWordStatus),
@@ -110,7 +114,9 @@ export function createWordRepository(
     unsaveWord: serializeOperation(unsaveWord),
     restoreWord: serializeOperation(restoreWord),
     moveWord: serializeOperation(moveWord),
-    setTranslation: serializeOperation(setTranslation),
+    setTranslation: (entryId, translation) =>
+      writeTranslations([{ ...translation, entryId }]),
+    setTranslations: writeTranslations,
     setKnown: serializeOperation(setKnown),
     listKnownEntryIds: () => listEntryIdsByPrefix(KNOWN_WORD_KEY_PREFIX),
     listSavedEntryIds: () => listEntryIdsByPrefix(SAVED_WORD_KEY_PREFIX),

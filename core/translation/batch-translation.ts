@@ -1,5 +1,6 @@
 import type { ApiResult, TranslationLanguage } from '../api/api-client'
 import type { DictWord } from '../dictionary/types'
+import { processInSlices } from '../time-slicing'
 import type { Translator } from './translator'
 
 // At most 2,400 requests a minute. The server's default limit is 6,000.
@@ -55,12 +56,13 @@ export async function translateWords(
 ): Promise<void> {
   const { translator, lang, signal, onTranslation } = options
   const uncachedWords: DictWord[] = []
-  for (const word of words) {
+  await processInSlices(words, async (word) => {
     const text = await translator.readCachedTranslation(word.id, lang)
     if (signal.aborted) return
     if (text === null) uncachedWords.push(word)
     else onTranslation(word.id, text)
-  }
+  })
+  if (signal.aborted) return
 
   let nextIndex = 0
   let consecutiveFailureCount = 0

@@ -7,4 +7,16 @@ export const previewUserFiles: UserFiles = {
     link.download = name
     link.click()
   },
+
+  pickFile: () =>
+    new Promise((resolve) => {
+      const input = document.createElement('input')
+      input.type = 'file'
+      input.oncancel = () => resolve(null)
+      input.onchange = () => {
+        const file = input.files?.item(0) ?? null
+        resolve(file && { byteCount: file.size, readText: () => file.text() })
+      }
+      input.click()
+    }),
 }

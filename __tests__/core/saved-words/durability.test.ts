@@ -58,7 +58,7 @@ async function runCommands(storage, commands, savedEntryIds: Set<number>) {
 
 /** The words that a learner finds by opening each folder in turn. */
 async function readReachableEntryIds(storage) {
-  const { words, folders } = await createWordListReader(storage)()
+  const { words, folders } = await createWordListReader()(storage)
   return [AUTO_SAVED_FOLDER_ID, ...folders.map(({ id }) => id)]
     .flatMap((id) => selectFolderWords(words, id))
     .map((word) => word.entryId)

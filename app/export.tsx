@@ -1,0 +1,73 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { CardPreview } from '@/components/export/card-preview'
+import { ExportOptions } from '@/components/export/export-options'
+import {
+  MissingTranslationsSheet,
+  TranslationProgressSheet,
+} from '@/components/export/translation-sheets'
+import { Button } from '@/components/ui/button'
+import { BackHeader, Screen, ScreenScrollView } from '@/components/ui/screen'
+import { WordListGate } from '@/components/words/word-list-status'
+import { useExportJob } from '@/hooks/export/use-export-job'
+import { useExportOptions } from '@/hooks/export/use-export-options'
+import { useWordList } from '@/hooks/words/use-word-list'
+import { leaveScreen } from '@/utils/navigation.helpers'
+
+export default function ExportScreen(): ReactElement {
+  const { t } = useTranslation()
+  const { folderId } = useLocalSearchParams<{ folderId?: string }>()
+  const wordList = useWordList()
+  const options = useExportOptions(wordList, folderId)
+  const { step, ...job } = useExportJob(options)
+  const { settings } = options.context
+
+  return (
+    <Screen>
+      <BackHeader title={t('export.title')} onBack={leaveScreen} />
+      <WordListGate status={wordList.status} onRetry={wordList.reload}>
+        <ScreenScrollView>
+          <ExportOptions
+            folders={options.folders}
+            folder={options.folder}
+            layout={settings.exportLayout}
+            fields={settings.exportFields}
+            isPremium={options.isPremium}
+            onSelectFolder={options.selectFolder}
+            onSelectLayout={options.selectLayout}
+            onToggleField={options.toggleField}
+          />
+          <CardPreview card={options.previewCard} settings={settings} />
+        </ScreenScrollView>
+      </WordListGate>
+      <View className='px-4 py-2'>
+        <Button
+          icon='share-outline'
+          label={t('export.action', { count: options.words.length })}
+          isDisabled={
+            options.words.length === 0 || settings.exportFields.length === 0
+          }
+          isLoading={job.isCreatingFile}
+          onPress={job.startExport}
+        />
+      </View>
+
+      {step.name === 'translating' && (
+        <TranslationProgressSheet
+          progress={step.progress}
+          onCancel={job.cancelExport}
+        />
+      )}
+      {step.name === 'incomplete' && (
+        <MissingTranslationsSheet
+          missingCount={step.missingCount}
+          onExport={() => job.shareWords(step.words)}
+          onCancel={job.cancelExport}
+        />
+      )}
+    </Screen>
+  )
+}

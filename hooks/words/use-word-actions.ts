@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next'
+
+import { findWordById } from '@/core'
+import type { PopupSession } from '@/core/reader/popup-session'
+import { getHeadword } from '@/core/reader/word-summary'
+import { toDictWord } from '@/core/saved-words/saved-word'
+import type {
+  Folder,
+  KnownWord,
+  SavedWord,
+  WordSnapshot,
+} from '@/core/saved-words/schemas'
+import { getFolderName } from '@/i18n/folder-names'
+import { showToast } from '@/utils/toast.helpers'
+
+import { useDictionary } from '../use-dictionary'
+import { useSettings } from '../use-settings'
+import { showSaveFailure, useWordRepository } from './use-word-repository'
+
+type WordActions = {
+  /** Not a lookup: the word's count stays the same. */
+  openWord: (word: WordSnapshot) => void
+  moveWord: (word: SavedWord, folder: Folder) => void
+  deleteWord: (word: SavedWord) => void
+  unmarkKnown: (word: KnownWord) => void
+}
+
+export function useWordActions(popup: PopupSession): WordActions {
+  const { t } = useTranslation()
+  const dictionary = useDictionary()
+  const settings = useSettings()
+  const repository = useWordRepository()
+
+  function offerUndo(message: string, undoChange: () => Promise<void>): void {
+    const onPress = (): Promise<void> => undoChange().catch(showSaveFailure)
+    showToast({
+      kind: 'success',
+      message,
+      action: { label: t('common.undo'), onPress },
+    })
+  }
+
+  return {
+    openWord(word) {
+      void popup.openWord(
+        findWordById(dictionary, word.entryId) ?? toDictWord(word),
+      )
+    },
+
+    moveWord(word, folder) {
+      const message = t('words.moved', {
+        headword: getHeadword(word, settings),
+        name: getFolderName(folder, t),
+      })
+      repository
+        .moveWord(word.entryId, folder.id)
+        .then(() => showToast({ kind: 'success', message }), showSaveFailure)
+    },
+
+    deleteWord(word) {
+      const message = t('words.deleted', {
+        headword: getHeadword(word, settings),
+      })
+      repository
+        .unsaveWord(word.entryId)
+        .then(
+          () => offerUndo(message, () => repository.restoreWord(word)),
+          showSaveFailure,
+        )
+    },
+
+    unmarkKnown(word) {
+      const message = t('knownWords.unmarked', {
+        headword: getHeadword(word, settings),
+      })
+      const options = { isKnown: false, word: toDictWord(word) }
+      const markKnown = (): Promise<void> =>
+        repository.setKnown(word.entryId, { ...options, isKnown: true })
+      repository
+        .setKnown(word.entryId, options)
+        .then(() => offerUndo(message, markKnown), showSaveFailure)
+    },
+  }
+}
