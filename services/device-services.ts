@@ -6,10 +6,12 @@ import { WebView } from 'react-native-webview'
 
 import { createApiClient } from '@/core/api/api-client'
 
+import { createDeviceAudioPlayer } from './audio-player.service'
 import { createStoreBilling } from './billing.service'
 import { deviceDictionaryFiles } from './dictionary-files.service'
 import { deviceNetwork } from './network.service'
 import type { PlatformServices } from './platform-services'
+import { clearSiteData } from './site-data.service'
 import { openStore } from './storage.service'
 import { deviceUserFiles } from './user-files.service'
 
@@ -23,6 +25,7 @@ export function createDeviceServices(options: {
       history: openStore('history'),
     },
     api: createApiClient({ baseUrl: options.apiUrl }),
+    audioPlayer: createDeviceAudioPlayer(),
     billing: createStoreBilling(),
     dictionaryFiles: deviceDictionaryFiles,
     userFiles: deviceUserFiles,
@@ -31,6 +34,7 @@ export function createDeviceServices(options: {
     createId: randomUUID,
     getLanguageTags: () => getLocales().map(({ languageTag }) => languageTag),
     readClipboardText: getStringAsync,
+    clearSiteData,
     openExternalUrl: openURL,
   }
 }

@@ -2,6 +2,7 @@ import type { ComponentType, Ref } from 'react'
 import type { WebView, WebViewProps } from 'react-native-webview'
 
 import type { ApiClient } from '@/core/api/api-client'
+import type { AudioPlayer } from '@/core/speech/speech-host'
 import type { ObservableStorage } from '@/core/storage/observable-storage'
 import type { StoreName } from '@/core/storage/record-storage'
 
@@ -23,6 +24,7 @@ export type WebViewComponent = ComponentType<
 export type PlatformServices = {
   storage: Record<StoreName, ObservableStorage>
   api: ApiClient
+  audioPlayer: AudioPlayer
   billing: Billing
   dictionaryFiles: DictionaryFiles
   userFiles: UserFiles
@@ -32,6 +34,8 @@ export type PlatformServices = {
   /** The device's BCP 47 language tags, most preferred first. */
   getLanguageTags: () => string[]
   readClipboardText: () => Promise<string>
+  /** Deletes the cookies, storage and caches of every website. */
+  clearSiteData: () => Promise<void>
   /** Rejects when no app handles the URL. */
   openExternalUrl: (url: string) => Promise<unknown>
 }

@@ -8,6 +8,7 @@ import { createObservableStorage } from '@/core/storage/observable-storage'
 import { FakeBilling } from '@/dev/fake-billing'
 import type { PlatformServices } from '@/services/platform-services'
 
+import { createFakeAudioPlayer } from './fake-audio-player'
 import { createFakeDictionaryFiles } from './fake-dictionary-files'
 import { createFakeUserFiles } from './fake-user-files'
 import { createMemoryStorage, createSeededStorage } from './memory-storage'
@@ -37,6 +38,7 @@ export function createFakeServices(
       baseUrl: 'https://api.example.com',
       fetch: () => Promise.reject(new TypeError('Network request failed')),
     }),
+    audioPlayer: createFakeAudioPlayer(),
     billing: new FakeBilling(),
     dictionaryFiles: createFakeDictionaryFiles(),
     userFiles: createFakeUserFiles(),
@@ -45,6 +47,7 @@ export function createFakeServices(
     createId: randomUUID,
     getLanguageTags: () => ['en-US'],
     readClipboardText: async () => '',
+    clearSiteData: jest.fn(async () => {}),
     openExternalUrl: jest.fn(async () => true),
   }
 }

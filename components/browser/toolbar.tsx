@@ -9,6 +9,8 @@ import {
   type PageToggle,
 } from '@/core/settings/page-toggles'
 import type { Settings } from '@/core/settings/settings-schema'
+import type { ReadAloudSession } from '@/core/speech/read-aloud-session'
+import { useObservable } from '@/utils/use-observable'
 
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
@@ -51,12 +53,14 @@ type Props = {
   onToggle: (toggle: PageToggle) => void
   onOpenScriptPicker: () => void
   onOpenPrestudy: () => void
+  readAloud: ReadAloudSession
 }
 
 /** It scrolls sideways where long labels or large text do not fit. */
 export function Toolbar(props: Props): ReactElement {
   const { t } = useTranslation()
-  const { settings, isLocked } = props
+  const { settings, isLocked, readAloud } = props
+  const isListening = useObservable(readAloud, (state) => state !== null)
 
   return (
     <View
@@ -93,6 +97,18 @@ export function Toolbar(props: Props): ReactElement {
           renderIcon={(color) => <Icon name='list-outline' color={color} />}
           isLocked={isLocked}
           onPress={props.onOpenPrestudy}
+        />
+        <ToolbarButton
+          label={t('speech.listen')}
+          renderIcon={(color) => (
+            <Icon
+              name={isListening ? 'headset' : 'headset-outline'}
+              color={color}
+            />
+          )}
+          isOn={isListening}
+          isLocked={isLocked}
+          onPress={isListening ? readAloud.close : readAloud.open}
         />
       </ScrollView>
     </View>

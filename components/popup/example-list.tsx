@@ -2,27 +2,40 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import type { ExampleView } from '@/core/reader/popup-model'
+import type { SpeakSession } from '@/core/speech/speak-session'
 
 import { Text } from '../ui/text'
+import { SpeakButton } from './speech-actions'
 
-export function ExampleList(props: { examples: ExampleView[] }): ReactElement {
+type Props = { examples: ExampleView[]; speak: SpeakSession }
+
+export function ExampleList({ examples, speak }: Props): ReactElement {
   return (
     <View className='gap-4'>
-      {props.examples.map((example) => (
-        <View key={example.pinyin} className='gap-0.5'>
-          <Text selectable size='header' font='hanzi'>
-            {example.prefix}
-            <Text size='header' font='hanzi' color='accent'>
-              {example.word}
+      {examples.map(({ prefix, word, suffix, pinyin, translation }) => (
+        <View key={pinyin} className='flex-row items-start gap-1'>
+          <View className='flex-1 gap-0.5'>
+            <Text selectable size='header' font='hanzi'>
+              {prefix}
+              <Text size='header' font='hanzi' color='accent'>
+                {word}
+              </Text>
+              {suffix}
             </Text>
-            {example.suffix}
-          </Text>
-          <Text size='label' color='muted'>
-            {example.pinyin}
-          </Text>
-          <Text size='secondary' accessibilityLanguage='en'>
-            {example.translation}
-          </Text>
+            <Text size='label' color='muted'>
+              {pinyin}
+            </Text>
+            <Text size='secondary' accessibilityLanguage='en'>
+              {translation}
+            </Text>
+          </View>
+          <View className='-mt-2'>
+            <SpeakButton
+              variant='plain'
+              text={prefix + word + suffix}
+              speak={speak}
+            />
+          </View>
         </View>
       ))}
     </View>

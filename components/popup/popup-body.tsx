@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { PopupSession } from '@/core/reader/popup-session'
 import type { PopupState } from '@/core/reader/popup-state'
+import type { PopupWithSpeech } from '@/core/speech/speak-session'
 
 import { WordRow } from '../word/word-row'
 import { Definitions } from './definitions'
@@ -11,24 +11,39 @@ import { MatchChips } from './match-chips'
 import { PopupHeader } from './popup-header'
 import { PopupSection } from './popup-section'
 import { SavedSentence } from './saved-sentence'
+import { SpeechActions } from './speech-actions'
 import { SplitView } from './split-view'
 
 type Props = {
   state: PopupState
-  popup: PopupSession
+  popup: PopupWithSpeech
   onOpenUrl: (url: string) => void
+  onReadFromHere?: () => void
 }
 
-export function PopupBody({ state, popup, onOpenUrl }: Props): ReactElement {
+export function PopupBody({
+  state,
+  popup,
+  onOpenUrl,
+  onReadFromHere,
+}: Props): ReactElement {
   const { t } = useTranslation()
   const { content, origin, status, translation } = state
   const matchChips = <MatchChips {...state} onSelect={popup.selectMatch} />
+  const speechActions = (
+    <SpeechActions
+      text={content.kind === 'split' ? content.text : content.headword}
+      speak={popup.speak}
+      onReadFromHere={onReadFromHere}
+    />
+  )
 
   if (content.kind === 'split') {
     return (
       <SplitView
         content={content}
         matchChips={matchChips}
+        actions={speechActions}
         onSelect={popup.selectMatch}
       />
     )
@@ -36,7 +51,7 @@ export function PopupBody({ state, popup, onOpenUrl }: Props): ReactElement {
 
   return (
     <>
-      <PopupHeader content={content} />
+      <PopupHeader content={content} actions={speechActions} />
       <Definitions content={content} translation={translation} />
       {matchChips}
       {content.otherReadings.length > 0 && (
@@ -55,7 +70,7 @@ export function PopupBody({ state, popup, onOpenUrl }: Props): ReactElement {
       )}
       {content.examples.length > 0 && (
         <PopupSection>
-          <ExampleList examples={content.examples} />
+          <ExampleList examples={content.examples} speak={popup.speak} />
         </PopupSection>
       )}
     </>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -8,34 +8,51 @@ import { Text } from '../ui/text'
 import { HskBadge } from '../word/hsk-badge'
 import { TonePinyin } from '../word/tone-pinyin'
 
-export function Headword({ text }: { text: string }): ReactElement {
+type HeadwordProps = { text: string; otherForms?: string[]; actions: ReactNode }
+
+export function Headword({
+  text,
+  otherForms = [],
+  actions,
+}: HeadwordProps): ReactElement {
   return (
-    <Text
-      role='heading'
-      aria-live='polite'
-      selectable
-      size='headword'
-      font='hanzi'
-      maxFontSizeMultiplier={1.2}>
-      {text}
-    </Text>
+    <View className='flex-row items-start gap-2'>
+      <View className='flex-1 flex-row flex-wrap items-baseline gap-x-3'>
+        <Text
+          role='heading'
+          aria-live='polite'
+          selectable
+          size='headword'
+          font='hanzi'
+          maxFontSizeMultiplier={1.2}
+          className='max-w-full'>
+          {text}
+        </Text>
+        {otherForms.length > 0 && (
+          <Text size='pinyin' font='hanzi' color='muted' className='max-w-full'>
+            {otherForms.join(' · ')}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
   )
 }
 
-export function PopupHeader(props: { content: WordContent }): ReactElement {
+export function PopupHeader(props: {
+  content: WordContent
+  actions: ReactNode
+}): ReactElement {
   const { t } = useTranslation()
   const { headword, otherForms, syllables, hskLevel, notes } = props.content
 
   return (
     <View>
-      <View className='flex-row flex-wrap items-baseline gap-x-3'>
-        <Headword text={headword} />
-        {otherForms.length > 0 && (
-          <Text size='pinyin' font='hanzi' color='muted'>
-            {otherForms.join(' · ')}
-          </Text>
-        )}
-      </View>
+      <Headword
+        text={headword}
+        otherForms={otherForms}
+        actions={props.actions}
+      />
       <View className='flex-row flex-wrap items-center gap-x-2.5'>
         <TonePinyin size='pinyin' syllables={syllables} />
         <HskBadge level={hskLevel} />

@@ -11,19 +11,21 @@ import { Headword } from './popup-header'
 type Props = {
   content: SplitContent
   matchChips: ReactNode
+  actions: ReactNode
   onSelect: (match: PopupMatch) => void
 }
 
 export function SplitView({
   content,
   matchChips,
+  actions,
   onSelect,
 }: Props): ReactElement {
   const { t } = useTranslation()
   return (
     <>
       <View>
-        <Headword text={content.text} />
+        <Headword text={content.text} actions={actions} />
         <Text size='secondary' color='muted'>
           {t('popup.noEntry')}
         </Text>

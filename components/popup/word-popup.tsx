@@ -6,20 +6,30 @@ import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import type { PopupSession } from '@/core/reader/popup-session'
+import type { PopupWithSpeech } from '@/core/speech/speak-session'
 import { getReservedFolderNames } from '@/i18n/folder-names'
 import { useObservableState } from '@/utils/use-observable'
 
 import { FolderPickerSheet } from '../folders/folder-picker-sheet'
+import { SpeechNoticeDialog } from '../speech/speech-notice-dialog'
 import { Sheet } from '../ui/sheet'
 import { LinkButton } from './link-button'
 import { PopupBody } from './popup-body'
 import { WordActions } from './word-actions'
 
-type Props = { popup: PopupSession; onOpenUrl: (url: string) => void }
+type Props = {
+  popup: PopupWithSpeech
+  onOpenUrl: (url: string) => void
+  /** Offered for a word that was looked up on a page. */
+  onReadFromHere?: () => void
+}
 
 /** Renders nothing while `popup` is closed. */
-export function WordPopup({ popup, onOpenUrl }: Props): ReactElement | null {
+export function WordPopup({
+  popup,
+  onOpenUrl,
+  onReadFromHere,
+}: Props): ReactElement | null {
   const { t } = useTranslation()
   const state = useObservableState(popup)
   const content = state?.content
@@ -66,10 +76,16 @@ export function WordPopup({ popup, onOpenUrl }: Props): ReactElement | null {
         onClose={popup.close}>
         <BottomSheetScrollView ref={scrollView} enableFooterMarginAdjustment>
           <View className='gap-3.5 px-5 pb-3'>
-            <PopupBody state={state} popup={popup} onOpenUrl={onOpenUrl} />
+            <PopupBody
+              state={state}
+              popup={popup}
+              onOpenUrl={onOpenUrl}
+              onReadFromHere={origin ? onReadFromHere : undefined}
+            />
           </View>
         </BottomSheetScrollView>
       </Sheet>
+      <SpeechNoticeDialog notice={popup.speak.notice} />
       {pickerContent === content && status && (
         <FolderPickerSheet
           title={t('folders.saveTo')}

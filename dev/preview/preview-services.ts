@@ -9,4 +9,6 @@ export const previewServices: Partial<PlatformServices> = {
   WebView: PreviewWebView,
   dictionaryFiles: previewDictionaryFiles,
   userFiles: previewUserFiles,
+  // The preview fetches pages without cookies, so there is nothing to clear.
+  clearSiteData: async () => {},
 }

@@ -1,23 +1,31 @@
 import { useMemo } from 'react'
 
 import { usePreferencesStore } from '@/controllers/stores/preferences.store'
-import {
-  createPopupSession,
-  type PopupSession,
-} from '@/core/reader/popup-session'
+import { createPopupSession } from '@/core/reader/popup-session'
 import type { ReaderNotice } from '@/core/reader/popup-state'
 import {
   createReaderController,
   type ReaderController,
 } from '@/core/reader/reader-controller'
+import {
+  createSpeakSession,
+  type PopupWithSpeech,
+} from '@/core/speech/speak-session'
+import type { SpeechHost } from '@/core/speech/speech-host'
 import { i18n } from '@/i18n'
 import { formatNotice } from '@/i18n/format-notice'
 import { showToast } from '@/utils/toast.helpers'
 
+import { createSpeechHost } from '../speech/speech-host'
+import { useScreenExit } from '../speech/use-screen-exit'
 import { useDictionary } from '../use-dictionary'
 import { usePlatformServices } from '../use-platform-services'
 
-export type Reader = { controller: ReaderController; popup: PopupSession }
+export type Reader = {
+  controller: ReaderController
+  popup: PopupWithSpeech
+  speechHost: SpeechHost
+}
 
 export function showReaderNotice(notice: ReaderNotice): void {
   showToast({
@@ -28,10 +36,11 @@ export function showReaderNotice(notice: ReaderNotice): void {
 
 /** The reader controller and a popup for the calling screen. */
 export function useReader(): Reader {
-  const { storage, api, createId } = usePlatformServices()
+  const services = usePlatformServices()
   const dictionary = useDictionary()
 
-  return useMemo(() => {
+  const reader = useMemo(() => {
+    const { storage, api, createId } = services
     const controller = createReaderController({
       dictionary,
       storage,
@@ -40,6 +49,11 @@ export function useReader(): Reader {
       getPreferences: () => usePreferencesStore.getState(),
     })
     const popup = createPopupSession(controller, showReaderNotice)
-    return { controller, popup }
-  }, [dictionary, storage, api, createId])
+    const speechHost = createSpeechHost(services, controller)
+    const speak = createSpeakSession({ host: speechHost, popup })
+    return { controller, popup: { ...popup, speak }, speechHost }
+  }, [dictionary, services])
+
+  useScreenExit(reader.popup.speak.stop)
+  return reader
 }
