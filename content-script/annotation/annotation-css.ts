@@ -58,7 +58,6 @@ export const ANNOTATION_CSS = [
     'margin-inline': '0.08em',
     'ruby-align': 'center',
     'ruby-overhang': 'none',
-    'line-height': '1',
   }),
   createRule(RUBY_TEXT, {
     font: '400 max(0.5em, 9px) / 1.1 Inter, system-ui, sans-serif',

@@ -4,7 +4,6 @@ import type { PageMessage } from '@/core/protocol/page-messages'
 import { AdoptedStyle } from '../dom/adopted-style'
 import type { TextSpan } from '../dom/source-text'
 import { measureSpan } from '../dom/text-geometry'
-import { debounce } from '../timing'
 import type { Highlighter } from '../viewport/highlighter'
 import { preserveScrollPosition } from '../viewport/scroll-anchor'
 import { findFirstVisibleCharacter } from '../viewport/visible-text'
@@ -18,8 +17,6 @@ import { ViewportTracker } from './viewport-tracker'
 
 /** A host drops messages during a flood, and an extension's can be unloaded. */
 const REPLY_TIMEOUT_MS = 3_000
-/** Longer than a typical color transition. */
-const THEME_DEBOUNCE_MS = 400
 
 export type AnnotatorOptions = {
   sendMessage: (message: PageMessage) => void
@@ -48,10 +45,7 @@ export class Annotator {
       onGroupAdded: (group) => this.handleGroupAdded(group),
       onGroupRemoved: (group) => this.handleGroupRemoved(group),
     })
-    watchPageTheme(
-      this.abortController.signal,
-      debounce(() => this.scheduleRecheck(), THEME_DEBOUNCE_MS),
-    )
+    watchPageTheme(this.abortController.signal, () => this.scheduleRecheck())
   }
 
   addDocument(page: Document): void {
@@ -152,6 +146,7 @@ export class Annotator {
   private findScrollAnchor(): TextSpan | null {
     const highlightedSpan = this.options.highlighter.findVisibleSpan()
     if (highlightedSpan) return highlightedSpan
+    this.viewport.detectVisibleTargets()
     const spansFromTop = this.viewport
       .getNearbyParts()
       .map(({ span }) => ({ span, top: measureSpan(span)?.top ?? 0 }))

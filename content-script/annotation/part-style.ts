@@ -2,6 +2,9 @@ import type { ColorScheme } from '@/constants/design-tokens'
 
 import { getTextColorScheme } from '../dom/colors'
 import { isVerticalText } from '../dom/text-style'
+import { debounce, throttle } from '../timing'
+
+const MAX_COLOR_TRANSITION_MS = 400
 
 export type PartStyle = {
   colorScheme: ColorScheme
@@ -22,9 +25,15 @@ export function watchPageTheme(
   signal: AbortSignal,
   onChange: () => void,
 ): void {
+  const reportAtOnce = throttle(onChange, MAX_COLOR_TRANSITION_MS)
+  const reportAfterTransition = debounce(onChange, MAX_COLOR_TRANSITION_MS)
+  const reportChange = (): void => {
+    reportAtOnce()
+    reportAfterTransition()
+  }
   const darkSchemeQuery = matchMedia('(prefers-color-scheme: dark)')
-  darkSchemeQuery.addEventListener('change', onChange, { signal })
-  const observer = new MutationObserver(onChange)
+  darkSchemeQuery.addEventListener('change', reportChange, { signal })
+  const observer = new MutationObserver(reportChange)
   for (const element of document.querySelectorAll('html, body')) {
     observer.observe(element, { attributes: true })
   }

@@ -1,5 +1,6 @@
 import { isElement, isShadowRoot, isText } from '../dom/nodes'
 import { unregisterReplacement } from '../dom/source-text'
+import { throttle } from '../timing'
 import { divideLongText } from './long-text'
 import { restoreIfCopied } from './own-elements'
 import { TextGroup } from './text-group'
@@ -16,6 +17,8 @@ const OBSERVER_OPTIONS: MutationObserverInit = {
   characterData: true,
   attributeFilter: ['contenteditable', 'lang'],
 }
+
+const GROUPING_INTERVAL_MS = 16
 
 type TextTrackerOptions = {
   uiElement: Element | null
@@ -36,6 +39,12 @@ export class TextTracker {
   private readonly observer = new MutationObserver((records) =>
     this.handleMutations(records),
   )
+  // Grouping mounts long text. Without a timer in between, a page's observer
+  // that undoes the mount would loop with ours and freeze the page.
+  private readonly scheduleGrouping = throttle(
+    () => this.writeUnobserved(() => this.groupChangedContainers()),
+    GROUPING_INTERVAL_MS,
+  )
 
   constructor(private readonly options: TextTrackerOptions) {}
 
@@ -43,7 +52,8 @@ export class TextTracker {
     this.writeUnobserved(() => {
       this.observer.observe(page, OBSERVER_OPTIONS)
       this.scanSubtree(page)
-      this.updateGroups()
+      this.removeBrokenGroups()
+      this.groupChangedContainers()
     })
   }
 
@@ -64,6 +74,7 @@ export class TextTracker {
       this.groups.forEach((group) => this.removeGroup(group)),
     )
     this.observer.disconnect()
+    this.changedContainers.clear()
   }
 
   private handleMutations(records: MutationRecord[]): void {
@@ -78,8 +89,9 @@ export class TextTracker {
         if (isElement(node)) this.scanSubtree(node)
       }
     }
-    this.updateGroups()
+    this.removeBrokenGroups()
     this.observer.takeRecords()
+    this.scheduleGrouping()
   }
 
   private handleTextWrites(writtenNodes: Text[]): void {
@@ -124,7 +136,7 @@ export class TextTracker {
     this.scanSubtree(root)
   }
 
-  private updateGroups(): void {
+  private removeBrokenGroups(): void {
     for (const group of this.groups) {
       const isBroken =
         this.changedContainers.has(group.container) && !group.isIntact()
@@ -132,6 +144,9 @@ export class TextTracker {
         this.removeGroup(group)
       }
     }
+  }
+
+  private groupChangedContainers(): void {
     for (const container of this.changedContainers) {
       if (isInLiveDocument(container)) this.addGroups(container)
     }

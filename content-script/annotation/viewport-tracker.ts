@@ -56,8 +56,9 @@ export class ViewportTracker {
     }
   }
 
-  /** Finds the targets on screen a frame before the observer reports them. */
+  /** The observer is a frame behind at the start, and after a jump. */
   detectVisibleTargets(): void {
+    if ([...this.nearbyTargets].some(isElementOnScreen)) return
     for (const target of this.partsByTarget.keys()) {
       if (isElementOnScreen(target)) this.nearbyTargets.add(target)
     }

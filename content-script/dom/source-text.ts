@@ -11,7 +11,7 @@ export type DisplayPart = { span: TextSpan; element: Element }
 type Replacement = { text: string; parts: DisplayPart[] }
 
 const replacementsBySourceNode = new WeakMap<Text, Replacement>()
-const sourceSpansByDisplayNode = new WeakMap<Node, TextSpan>()
+const sourceSpansByDisplayNode = new WeakMap<Text, TextSpan>()
 
 export function registerReplacement(
   node: Text,
@@ -68,8 +68,8 @@ export function createDisplayNode(
 }
 
 /** A conversion that changes a word's length maps only as a whole. */
-function hasSameLength(displayNode: Node, source: TextSpan): boolean {
-  return displayNode.nodeValue?.length === getRangeLength(source)
+function hasSameLength(displayNode: Text, source: TextSpan): boolean {
+  return displayNode.length === getRangeLength(source)
 }
 
 /** The source of the text that is on screen at `displayed`. */
@@ -81,35 +81,39 @@ export function toSourceSpan(displayed: TextSpan): TextSpan {
     : source
 }
 
-/** Clamps `range`, because the page may have shortened `node` meanwhile. */
-export function createDomRange(node: Node, range: TextRange): Range {
-  const length = node.nodeValue?.length ?? 0
-  const domRange = (node.ownerDocument ?? document).createRange()
-  domRange.setStart(node, Math.min(range.startOffset, length))
-  domRange.setEnd(node, Math.min(range.endOffset, length))
-  return domRange
-}
-
-function createPartRanges(part: DisplayPart, span: TextSpan): Range[] {
-  const ranges: Range[] = []
+function findPartSpans(part: DisplayPart, span: TextSpan): TextSpan[] {
+  const displaySpans: TextSpan[] = []
   const walker = document.createTreeWalker(part.element, NodeFilter.SHOW_TEXT)
-  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+  while (walker.nextNode()) {
+    const node = walker.currentNode as Text
     const source = sourceSpansByDisplayNode.get(node)
     const overlap = source && intersectRanges(source, span)
     if (!overlap) continue
-    const displayed = hasSameLength(node, source)
-      ? shiftRange(overlap, -source.startOffset)
-      : { startOffset: 0, endOffset: Infinity }
-    ranges.push(createDomRange(node, displayed))
+    displaySpans.push(
+      hasSameLength(node, source)
+        ? { node, ...shiftRange(overlap, -source.startOffset) }
+        : getNodeSpan(node),
+    )
   }
-  return ranges
+  return displaySpans
 }
 
-/** The DOM ranges that currently display the source text at `span`. */
-export function createDisplayRanges(span: TextSpan): Range[] {
+/** The spans that currently display the source text at `span`. */
+export function toDisplaySpans(span: TextSpan): TextSpan[] {
   const replacement = replacementsBySourceNode.get(span.node)
-  if (!replacement) return [createDomRange(span.node, span)]
+  if (!replacement) return [span]
   return replacement.parts
     .filter((part) => intersectRanges(part.span, span))
-    .flatMap((part) => createPartRanges(part, span))
+    .flatMap((part) => findPartSpans(part, span))
+}
+
+/** Clamps the offsets, because the page may have shortened a node meanwhile. */
+export function selectSpans(
+  range: Range,
+  first: TextSpan,
+  last = first,
+): Range {
+  range.setStart(first.node, Math.min(first.startOffset, first.node.length))
+  range.setEnd(last.node, Math.min(last.endOffset, last.node.length))
+  return range
 }

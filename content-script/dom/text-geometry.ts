@@ -1,9 +1,18 @@
 import type { TextRange } from '@/core/protocol/host-messages'
 import { alignToCodePoint } from '@/core/text/sentences'
 
-import { createDisplayRanges, type TextSpan } from './source-text'
+import { selectSpans, type TextSpan, toDisplaySpans } from './source-text'
 
 export type Point = { x: number; y: number }
+
+// Every DOM change updates every Range that is not yet garbage collected, so
+// all measurements share one.
+const measurementRange = new Range()
+
+/** One rectangle per line of `displayed`, in the viewport of its own frame. */
+export function getLineRects(displayed: TextSpan): DOMRectList {
+  return selectSpans(measurementRange, displayed).getClientRects()
+}
 
 /** The distance from `point` to the nearest of `rects`; 0 inside one. */
 export function getDistance(point: Point, rects: Iterable<DOMRect>): number {
@@ -72,11 +81,9 @@ export function isElementOnScreen(element: Element): boolean {
 
 /** The bounds in the viewport of `span`, or null when it is not rendered. */
 export function measureSpan(span: TextSpan): DOMRect | null {
-  const ranges = createDisplayRanges(span)
-  const lastRange = ranges.at(-1)
-  if (!lastRange) return null
-  const [range] = ranges
-  range.setEnd(lastRange.endContainer, lastRange.endOffset)
+  const spans = toDisplaySpans(span)
+  if (spans.length === 0) return null
+  const range = selectSpans(measurementRange, spans[0], spans.at(-1))
   const rect = range.getBoundingClientRect()
   const isRendered = rect.width > 0 && rect.height > 0
   return isRendered ? toViewportRect(rect, span.node) : null

@@ -25,12 +25,12 @@ function getEventPoint(event: MouseEvent): Point {
   return { x: event.clientX, y: event.clientY }
 }
 
-function isTap(press: PointerEvent, click: MouseEvent): boolean {
+function isTap(press: PointerEvent, release: PointerEvent): boolean {
   const movement = Math.hypot(
-    click.clientX - press.clientX,
-    click.clientY - press.clientY,
+    release.clientX - press.clientX,
+    release.clientY - press.clientY,
   )
-  const duration = click.timeStamp - press.timeStamp
+  const duration = release.timeStamp - press.timeStamp
   return movement <= MAX_TAP_MOVEMENT && duration <= MAX_TAP_DURATION_MS
 }
 
@@ -43,19 +43,25 @@ export function listenForGestures(
 ): void {
   /** The last press, until it ends as a tap. */
   let press: PointerEvent | null = null
+  let wasReleasedAsTap = false
   const reportedSelections = new Set<string>()
 
   function handlePointerDown(event: PointerEvent): void {
     if (!event.isTrusted) return
     const isInsideUi = uiElement && event.composedPath().includes(uiElement)
     press = isInsideUi ? null : event
+    wasReleasedAsTap = false
     reportedSelections.clear()
     // iOS sends a click for plain text only if `body` has a click listener.
     page.body?.addEventListener('click', ignoreEvent, { signal })
   }
 
+  function handlePointerUp(event: PointerEvent): void {
+    if (event.isTrusted && press) wasReleasedAsTap = isTap(press, event)
+  }
+
   function handleClick(event: MouseEvent): void {
-    if (!event.isTrusted || !press || !isTap(press, event)) return
+    if (!event.isTrusted || !press || !wasReleasedAsTap) return
     // A click's coordinates are rounded, and phones move them toward links.
     const point = getEventPoint(press)
     press = null
@@ -79,6 +85,7 @@ export function listenForGestures(
 
   const options = { capture: true, signal }
   page.defaultView?.addEventListener('pointerdown', handlePointerDown, options)
+  page.defaultView?.addEventListener('pointerup', handlePointerUp, options)
   page.defaultView?.addEventListener('click', handleClick, options)
   page.addEventListener(
     'selectionchange',

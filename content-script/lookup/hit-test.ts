@@ -3,18 +3,14 @@
 // shadow root or, in WebKit, under `user-select: none`.
 import { isTransparent } from '../dom/colors'
 import { getRenderedChildren, isElement, isText } from '../dom/nodes'
-import {
-  createDomRange,
-  getSourceText,
-  type TextSpan,
-  toSourceSpan,
-} from '../dom/source-text'
+import { getSourceText, type TextSpan, toSourceSpan } from '../dom/source-text'
 import { WRAPPER_TAG } from '../dom/tag-names'
 import { getFlowType } from '../dom/text-flow'
 import {
   bisectRange,
   getCharacterRange,
   getDistance,
+  getLineRects,
   type Point,
 } from '../dom/text-geometry'
 import { getTextStyle } from '../dom/text-style'
@@ -37,12 +33,12 @@ function getElementStack(root: Document | ShadowRoot, point: Point): Element[] {
 }
 
 function hasInlineTextNear(element: Element, point: Point): boolean {
+  const isInline =
+    element.localName === WRAPPER_TAG || getFlowType(element) === 'inline'
+  if (!isInline) return false
   const rects = element.getClientRects()
   // An element with `display: contents` has no rectangle of its own.
-  if (rects.length > 0 && getDistance(point, rects) > MAX_TAP_DISTANCE) {
-    return false
-  }
-  return element.localName === WRAPPER_TAG || getFlowType(element) === 'inline'
+  return rects.length === 0 || getDistance(point, rects) <= MAX_TAP_DISTANCE
 }
 
 function* walkDisplayedText(
@@ -58,11 +54,10 @@ function* walkDisplayedText(
 }
 
 function findNearestText(nodes: Iterable<Text>, point: Point): TextHit | null {
-  const range = document.createRange()
   let nearest: TextHit | null = null
   for (const node of nodes) {
-    range.selectNodeContents(node)
-    const distance = getDistance(point, range.getClientRects())
+    const rects = getLineRects({ node, startOffset: 0, endOffset: node.length })
+    const distance = getDistance(point, rects)
     if (distance >= (nearest?.distance ?? Infinity)) continue
     if (getTextStyle(node).visibility !== 'visible') continue
     nearest = { node, distance }
@@ -89,7 +84,7 @@ function findSourceCharacter(hit: TextHit, point: Point): TextSpan {
   const offset = bisectRange(
     { startOffset: 0, endOffset: hit.node.length },
     (half) => {
-      const rects = createDomRange(hit.node, half).getClientRects()
+      const rects = getLineRects({ node: hit.node, ...half })
       return getDistance(point, rects) <= hit.distance
     },
   )

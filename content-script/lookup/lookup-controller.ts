@@ -11,7 +11,13 @@ import { readTextWindow, type TextWindow } from '../dom/text-window'
 import type { Tap } from './gestures'
 import { findCharacterAtPoint } from './hit-test'
 import { findSelectedCharacters } from './selection'
-import { getLinkUrl, keepsDefaultAction } from './tap-target'
+import {
+  findLink,
+  findTappedLink,
+  getLinkUrl,
+  isControl,
+  keepsDefaultAction,
+} from './tap-target'
 
 /** The window's sentence or, of a long one, the clauses around its range. */
 function getContextSentence({ text, range }: TextWindow): string {
@@ -24,6 +30,12 @@ function getContextSentence({ text, range }: TextWindow): string {
     .trim()
 }
 
+function findTappedHan(page: Document, { path, point }: Tap): TextSpan | null {
+  if (path.some(isControl)) return null
+  const character = findCharacterAtPoint(page, point)
+  return character && containsHan(getSpanText(character)) ? character : null
+}
+
 /** Turns gestures into `lookup` and `dismiss` messages. */
 export class LookupController {
   private requestId = 0
@@ -31,21 +43,22 @@ export class LookupController {
 
   constructor(private readonly sendMessage: (message: PageMessage) => void) {}
 
-  handleTap(page: Document, { event, point, path }: Tap): void {
-    const character = keepsDefaultAction(path)
-      ? null
-      : findCharacterAtPoint(page, point)
-    if (!character || !containsHan(getSpanText(character))) {
+  handleTap(page: Document, tap: Tap): void {
+    const character = findTappedHan(page, tap)
+    const link = character ? findTappedLink(tap, character.node) : undefined
+    if (!character || (link && keepsDefaultAction(link))) {
       this.sendMessage({ type: 'dismiss' })
       return
     }
-    const linkUrl = getLinkUrl(path)
-    if (linkUrl) {
-      event.preventDefault()
+    if (findLink(tap.path)) {
+      tap.event.preventDefault()
       // A client-side router would navigate from its own listener.
-      event.stopImmediatePropagation()
+      tap.event.stopImmediatePropagation()
     }
-    this.sendLookup(readTextWindow(character), { gesture: 'tap', linkUrl })
+    this.sendLookup(readTextWindow(character), {
+      gesture: 'tap',
+      linkUrl: getLinkUrl(link),
+    })
   }
 
   /** A selection that runs into the next sentence is cut at the first one. */
@@ -58,7 +71,9 @@ export class LookupController {
       if (offset === null) break
       textWindow.range.endOffset = offset + getRangeLength(character)
     }
-    const linkUrl = getLinkUrl(getRenderedAncestors(characters[0].node))
+    const linkUrl = getLinkUrl(
+      findLink(getRenderedAncestors(characters[0].node)),
+    )
     this.sendLookup(textWindow, { gesture: 'selection', linkUrl })
   }
 

@@ -1,9 +1,10 @@
 import { MAX_URL_LENGTH } from '@/core/protocol/limits'
 import { containsHan } from '@/core/text/han'
 
-import { hasTagName } from '../dom/nodes'
+import { getRenderedAncestors, hasTagName } from '../dom/nodes'
 import { getSourceText } from '../dom/source-text'
 import { walkInlineText } from '../dom/text-flow'
+import type { Tap } from './gestures'
 
 const MAX_NAVIGATION_LABEL_LENGTH = 4
 
@@ -23,7 +24,7 @@ const CONTROL_SELECTOR = [
   ...CONTROL_ROLES.map((role) => `[role="${role}"]`),
 ].join()
 
-function findLink(path: Element[]): HTMLAnchorElement | undefined {
+export function findLink(path: Element[]): HTMLAnchorElement | undefined {
   return path
     .filter((element) => hasTagName(element, 'a'))
     .find((anchor) => anchor.hasAttribute('href'))
@@ -43,14 +44,29 @@ function isNavigationLink(link: HTMLAnchorElement): boolean {
     .every((node) => !containsHan(getSourceText(node)))
 }
 
-/** `path` is the tapped element and its ancestors. */
-export function keepsDefaultAction(path: Element[]): boolean {
-  if (path.some((element) => element.matches(CONTROL_SELECTOR))) return true
-  const link = findLink(path)
-  return link !== undefined && (!canHostOpen(link) || isNavigationLink(link))
+export function isControl(element: Element): boolean {
+  return element.matches(CONTROL_SELECTOR)
 }
 
-export function getLinkUrl(path: Element[]): string | null {
-  const link = findLink(path)
+/**
+ * The link around `node`, or stretched over it. The link in the tap's path is
+ * not enough, because a phone redirects a tap to a link that is merely close.
+ */
+export function findTappedLink(
+  { path, point }: Tap,
+  node: Text,
+): HTMLAnchorElement | undefined {
+  const topElement = node.ownerDocument.elementFromPoint(point.x, point.y)
+  return findLink([
+    ...getRenderedAncestors(node),
+    ...path.filter((element) => element.contains(topElement)),
+  ])
+}
+
+export function keepsDefaultAction(link: HTMLAnchorElement): boolean {
+  return !canHostOpen(link) || isNavigationLink(link)
+}
+
+export function getLinkUrl(link: HTMLAnchorElement | undefined): string | null {
   return link && canHostOpen(link) ? link.href : null
 }

@@ -3,7 +3,7 @@ import type { HighlightKind } from '@/core/protocol/host-messages'
 
 import { AdoptedStyle } from '../dom/adopted-style'
 import { getTextColorScheme } from '../dom/colors'
-import { createDisplayRanges, type TextSpan } from '../dom/source-text'
+import { selectSpans, type TextSpan, toDisplaySpans } from '../dom/source-text'
 
 /** One named highlight of the CSS Highlight API, which changes no DOM. */
 export class HighlightLayer {
@@ -39,7 +39,9 @@ export class HighlightLayer {
     const color = PALETTES[getTextColorScheme(node)].highlights[this.kind]
     this.style.setCss(`::highlight(${this.name}){background-color:${color}}`)
     this.style.installFor(node)
-    const ranges = this.spans.flatMap(createDisplayRanges)
+    const ranges = this.spans
+      .flatMap(toDisplaySpans)
+      .map((span) => selectSpans(new view.Range(), span))
     this.registry = view.CSS.highlights
     this.registry.set(this.name, new view.Highlight(...ranges))
   }

@@ -66,3 +66,17 @@ test('follows a short link that is annotated', async ({ harness }) => {
     '#next',
   )
 })
+
+test('looks up a word beside a link that attracts the touch', async ({
+  harness,
+}) => {
+  await harness.openPage(
+    '<div style="line-height: 1.2">学习<br><a href="#next">下一章</a></div>',
+  )
+  const { x, y } = await harness.findPoint('学')
+  const { linkUrl } = await harness.captureMessage('lookup', () =>
+    harness.driver.tap({ x, y: y + 4 }),
+  )
+  expect(linkUrl).toBeNull()
+  expect(await harness.evaluate(() => location.hash)).toBe('')
+})

@@ -5,6 +5,7 @@ import {
   PROSE,
   SAME_ORIGIN_FRAME,
 } from '../support/page-samples'
+import { BRIDGE_SCRIPT } from '../support/page-server'
 
 const OVERLAY_STYLE = 'position: fixed; inset: 0'
 
@@ -169,4 +170,17 @@ test('sends one lookup when the script is injected twice', async ({
   await harness.tapText('学')
   await harness.tapMargin()
   expect(harness.host.getMessages('lookup')).toHaveLength(1)
+})
+
+test('looks up a word when injected before the content', async ({
+  harness,
+}) => {
+  harness.server.setPage({
+    body: `<!doctype html><script>${BRIDGE_SCRIPT};${CONTENT_SCRIPT}</script>学习`,
+  })
+  await harness.driver.navigate(harness.server.url)
+  const { text } = await harness.captureMessage('lookup', () =>
+    harness.driver.tap({ x: 16, y: 18 }),
+  )
+  expect(text).toBe('学习')
 })

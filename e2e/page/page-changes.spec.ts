@@ -6,6 +6,7 @@ import { expect, test } from '../support/page-fixture'
 import { createDocument } from '../support/page-harness'
 import {
   PINYIN,
+  PROSE,
   SAME_ORIGIN_FRAME,
   STRICT_POLICY,
   TAIWAN,
@@ -93,6 +94,21 @@ test('updates a reading when the text beside it changes', async ({
     () => (document.querySelector('b')!.textContent = '步'),
   )
   await harness.expectReadings(['bù', 'xíng'])
+})
+
+test('stays responsive when the page undoes every change', async ({
+  harness,
+}) => {
+  await harness.openPage(`<p>${PROSE.repeat(30)}</p>`)
+  await harness.evaluate(() =>
+    new MutationObserver(() => document.body.normalize()).observe(document, {
+      subtree: true,
+      childList: true,
+    }),
+  )
+  await harness.applySettings(PINYIN)
+  await harness.probe('waitForFrames', 3)
+  await harness.expectText('p', PROSE.repeat(30))
 })
 
 test('shows no stale text while React updates, removes and reorders it', async ({

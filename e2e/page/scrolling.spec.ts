@@ -1,3 +1,5 @@
+import { createMessageScript } from '@/core/protocol/message-script'
+
 import { expect, test } from '../support/page-fixture'
 import {
   createParagraphs,
@@ -80,6 +82,21 @@ for (const [name, markup, selector] of [
   })
 }
 
+test('stays within the message limits during a fast scroll', async ({
+  harness,
+}) => {
+  await harness.openPage(`${createParagraphs(1_000)}<p>学习</p>`, PINYIN)
+  await harness.evaluate(async () => {
+    for (let index = 0; index < 70; index++) {
+      scrollBy(0, 1_500)
+      await new Promise(requestAnimationFrame)
+    }
+  })
+  await harness.probe('scrollToText', '学习')
+  await harness.expectAnnotated('学习')
+  expect(harness.host.rejectedMessages).toEqual([])
+})
+
 const ENDING = `${createParagraphs(10)}<p>学习</p>`
 
 for (const [name, markup, selector] of [
@@ -136,6 +153,20 @@ test('restores the reported position in a different layout', async ({
   )
   await harness.openPage(`<div style="height: 900px"></div>${ARTICLE}`)
   await harness.sendMessage({ type: 'restoreScroll', ratio })
+  const { y } = await harness.probe('measureCharacter', '学习')
+  expect(Math.abs(y)).toBeLessThan(3)
+})
+
+test('keeps the position when annotations arrive after a jump', async ({
+  harness,
+}) => {
+  await harness.openPage(ARTICLE)
+  harness.host.repliesToAnnotate = false
+  const request = await harness.captureMessage('annotate', () =>
+    harness.applySettings(PINYIN),
+  )
+  const reply = createMessageScript(harness.host.createAnnotations(request))
+  await harness.driver.runScript(`probe.scrollToText('学习'); ${reply}`)
   const { y } = await harness.probe('measureCharacter', '学习')
   expect(Math.abs(y)).toBeLessThan(3)
 })

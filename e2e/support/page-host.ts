@@ -1,15 +1,12 @@
-import { readFileSync } from 'node:fs'
-
-import { findMatches, openDictionary } from '@/core'
+import { findMatches } from '@/core'
 import type { HostMessage } from '@/core/protocol/host-messages'
 import { createMessageFilter } from '@/core/protocol/message-filter'
 import type { LookupMessage, PageMessage } from '@/core/protocol/page-messages'
 import { annotateText } from '@/core/reader/annotate-text'
 import { DEFAULT_SETTINGS } from '@/core/settings/settings-schema'
+import { readBuiltDictionary } from '@/scripts/dictionary/dictionary-file'
 
-export const dictionary = openDictionary(
-  readFileSync('assets/generated/dictionary.dict'),
-)
+const dictionary = readBuiltDictionary()
 
 export type MessageOfType<Type> = Extract<PageMessage, { type: Type }>
 
@@ -45,20 +42,25 @@ export class TestHost {
     return this.createReply(message)
   }
 
+  createAnnotations({
+    requestId,
+    texts,
+  }: MessageOfType<'annotate'>): HostMessage {
+    const options = {
+      settings: this.settings,
+      knownEntryIds: new Set<number>(),
+    }
+    const words = texts.map((text) => annotateText(dictionary, text, options))
+    return { type: 'annotations', requestId, words }
+  }
+
   private createReply(message: PageMessage): HostMessage | null {
     if (message.type === 'lookup') {
       const range = findLookupRange(message)
       return { type: 'highlightLookup', requestId: message.requestId, range }
     }
     if (message.type === 'annotate' && this.repliesToAnnotate) {
-      const options = {
-        settings: this.settings,
-        knownEntryIds: new Set<number>(),
-      }
-      const words = message.texts.map((text) =>
-        annotateText(dictionary, text, options),
-      )
-      return { type: 'annotations', requestId: message.requestId, words }
+      return this.createAnnotations(message)
     }
     return null
   }
