@@ -4,6 +4,12 @@ import type { ReactElement } from 'react'
 import { AppProviders } from '@/components/app/app-providers'
 import { AppStack } from '@/components/app/app-stack'
 import { ErrorScreen } from '@/components/app/error-screen'
+import { OnboardingScreen } from '@/components/settings/onboarding-screen'
+import {
+  AppSessionsContext,
+  useCreateAppSessions,
+} from '@/hooks/settings/use-app-sessions'
+import { useOnboarding } from '@/hooks/settings/use-onboarding'
 import { useAppColorScheme, useAppTheme } from '@/hooks/use-app-theme'
 import { useStartup } from '@/hooks/use-startup'
 import { useStorageSync } from '@/hooks/use-storage-sync'
@@ -19,22 +25,36 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   )
 }
 
+/** The routes mount after the first question, so a deep link survives it. */
+function AppContent(): ReactElement {
+  const { isVisible, scheme, completeOnboarding } = useOnboarding()
+  if (isVisible) {
+    return <OnboardingScreen scheme={scheme} onComplete={completeOnboarding} />
+  }
+  return (
+    <AppStack>
+      <Stack.Screen name='(tabs)' />
+      {/* Not a native modal, which would cover toasts on iOS. */}
+      <Stack.Screen
+        name='premium'
+        options={{ animation: 'slide_from_bottom' }}
+      />
+    </AppStack>
+  )
+}
+
 export default function RootLayout(): ReactElement {
   useStorageSync()
-  const startup = useStartup()
+  const sessions = useCreateAppSessions()
+  const startup = useStartup(sessions)
 
   return (
     <AppProviders colorScheme={useAppTheme()}>
       {startup.status === 'failed' && <ErrorScreen onRetry={startup.retry} />}
       {startup.status === 'ready' && (
-        <AppStack>
-          <Stack.Screen name='(tabs)' />
-          {/* Not a native modal, which would cover toasts on iOS. */}
-          <Stack.Screen
-            name='premium'
-            options={{ animation: 'slide_from_bottom' }}
-          />
-        </AppStack>
+        <AppSessionsContext value={sessions}>
+          <AppContent />
+        </AppSessionsContext>
       )}
     </AppProviders>
   )

@@ -3,30 +3,41 @@ import { useEffect, useState } from 'react'
 
 import { dictionaryActions } from '@/controllers/stores/dictionary.store'
 import { preferencesActions } from '@/controllers/stores/preferences.store'
-import { openDictionary } from '@/core'
+import {
+  deleteObsoleteFiles,
+  openNewestDictionary,
+} from '@/core/dictionary-update/installed-dictionary'
+import { initializeLanguages } from '@/core/settings/device-languages'
 import { initializeSchemaVersion } from '@/core/storage/schema-version'
 import { loadFonts } from '@/services/fonts.service'
 import type { PlatformServices } from '@/services/platform-services'
 
+import type { AppSessions } from './settings/use-app-sessions'
 import { usePlatformServices } from './use-platform-services'
 
 void preventAutoHideAsync()
 
 type StartupStatus = 'loading' | 'ready' | 'failed'
+type Startup = { status: StartupStatus; retry: () => void }
 
-async function loadRecords({ storage }: PlatformServices): Promise<void> {
-  // A full disk must not prevent reading; the next launch writes the version.
-  await initializeSchemaVersion(storage.records).catch(() => undefined)
-  await preferencesActions.loadPreferences(storage.records)
+async function loadRecords(services: PlatformServices): Promise<void> {
+  const { records } = services.storage
+  // A full disk must not prevent reading; the next launch repeats these writes.
+  await Promise.allSettled([
+    initializeSchemaVersion(records),
+    initializeLanguages(records, services.getLanguageTags()),
+  ])
+  await preferencesActions.loadPreferences(records)
 }
 
 async function loadDictionary(services: PlatformServices): Promise<void> {
-  const bytes = await services.dictionaryFiles.readBundled()
-  dictionaryActions.setDictionary(openDictionary(bytes))
+  const dictionary = await openNewestDictionary(services.dictionaryFiles)
+  dictionaryActions.setDictionary(dictionary)
+  await deleteObsoleteFiles(services.dictionaryFiles, dictionary.version)
 }
 
 /** Loads what the first screen needs, behind the splash screen. */
-export function useStartup(): { status: StartupStatus; retry: () => void } {
+export function useStartup({ purchaseSession }: AppSessions): Startup {
   const services = usePlatformServices()
   const [status, setStatus] = useState<StartupStatus>('loading')
 
@@ -35,10 +46,20 @@ export function useStartup(): { status: StartupStatus; retry: () => void } {
       hide()
       return
     }
-    Promise.all([loadFonts(), loadRecords(services), loadDictionary(services)])
+    Promise.all([
+      loadFonts(),
+      loadRecords(services),
+      loadDictionary(services),
+      purchaseSession.loadEntitlement(),
+    ])
       .then(() => setStatus('ready'))
       .catch(() => setStatus('failed'))
-  }, [services, status])
+  }, [services, purchaseSession, status])
+
+  // A billing event writes the entitlement, which must be loaded by then.
+  useEffect(() => {
+    if (status === 'ready') return purchaseSession.subscribeToBilling()
+  }, [purchaseSession, status])
 
   return { status, retry: () => setStatus('loading') }
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import type { RecordStorage } from '../storage/record-storage'
-import { readRecord } from '../storage/records'
+import { createWrite, readRecord } from '../storage/records'
 
 export const ENTITLEMENT_KEY = 'entitlement'
 
@@ -26,4 +26,11 @@ export async function readEntitlement(
 ): Promise<Entitlement> {
   const stored = await readRecord(storage, ENTITLEMENT_KEY, entitlementSchema)
   return stored ?? FREE_ENTITLEMENT
+}
+
+export function writeEntitlement(
+  storage: RecordStorage,
+  entitlement: Entitlement,
+): Promise<void> {
+  return storage.applyChanges([createWrite(ENTITLEMENT_KEY, entitlement)])
 }

@@ -3,6 +3,10 @@ import type { HskScheme, Settings } from './settings-schema'
 /** New HSK level 7 stands for levels 7 to 9. */
 export const MAX_HSK_LEVEL: Record<HskScheme, number> = { new: 7, old: 6 }
 
+export function listHskLevels(scheme: HskScheme): number[] {
+  return Array.from({ length: MAX_HSK_LEVEL[scheme] }, (_, index) => index + 1)
+}
+
 export type HskLevels = { hskNew: number | null; hskOld: number | null }
 
 export function getHskLevel(word: HskLevels, scheme: HskScheme): number | null {

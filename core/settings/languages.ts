@@ -73,6 +73,15 @@ export const NATIVE_LANGUAGES = Object.keys(
   NATIVE_LANGUAGE_NAMES,
 ) as NativeLanguage[]
 
+export type Language = NativeLanguage | InterfaceLanguage
+
+/** Each language's own name. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  ...NATIVE_LANGUAGE_NAMES,
+  'zh-Hans': '简体中文',
+  'zh-Hant': '繁體中文',
+}
+
 const RIGHT_TO_LEFT_LANGUAGES: NativeLanguage[] = ['ar', 'fa', 'he', 'ur']
 
 export function getTextDirection(language: NativeLanguage): 'ltr' | 'rtl' {
