@@ -15,9 +15,9 @@ export type ReadingAppearance = Pick<
 
 const LINE_HEIGHTS = { compact: 1.55, normal: 1.85, relaxed: 2.3 }
 
-/** No script of the page's own can run. Injected scripts are exempt. */
+/** No script, frame or form of the page's own works. Injected scripts are exempt. */
 const CONTENT_SECURITY_POLICY =
-  "default-src 'none'; style-src 'unsafe-inline'; img-src http: https: data:; form-action 'none'"
+  "default-src 'none'; style-src 'unsafe-inline'; img-src http: https: data:; form-action 'none'; base-uri 'none'"
 
 const STYLESHEET = `
   html {
@@ -27,9 +27,22 @@ const STYLESHEET = `
     -webkit-text-size-adjust: 100%;
     -webkit-tap-highlight-color: transparent;
   }
-  body { margin: 0 auto; max-width: 32em; padding: 20px 20px 48px; }
+  body { margin: 0 auto; max-width: 32em; padding: 20px 20px 48px; overflow-wrap: anywhere; }
   h1 { font-size: 1.25em; line-height: 1.5; margin: 0.3em 0 0.6em; }
-  p { margin: 0 0 0.8em; overflow-wrap: anywhere; }
+  h2, h3, h4, h5, h6 { font-size: 1.08em; line-height: 1.5; margin: 1.4em 0 0.5em; }
+  p { margin: 0 0 0.8em; }
+  p:empty, li:empty, img:not([src]) { display: none; }
+  a { color: inherit; text-decoration: underline 1px var(--accent); text-underline-offset: 0.25em; }
+  img { display: block; max-width: 100%; margin: 0.8em auto; border-radius: 8px; }
+  figure { margin: 1em 0; }
+  figcaption, caption, img { color: var(--muted); font-size: 0.72rem; }
+  blockquote { margin: 1em 0; padding-left: 0.8em; border-left: 3px solid var(--track); }
+  ul, ol { padding-left: 1.4em; }
+  hr { margin: 1.4em 0; border: 0; border-top: 1px solid var(--track); }
+  pre, table { display: block; overflow-x: auto; margin: 1em 0; font-size: 0.8rem; }
+  table { border-collapse: collapse; }
+  th, td { min-width: 3em; padding: 0.3em 0.6em; border: 1px solid var(--track); }
+  .plain-text { white-space: pre-wrap; }
 `
 
 function getRootStyle(appearance: ReadingAppearance): string {
@@ -38,14 +51,13 @@ function getRootStyle(appearance: ReadingAppearance): string {
     `color-scheme:${appearance.colorScheme}`,
     `--paper:${colors.paper}`,
     `--foreground:${colors.foreground}`,
+    `--muted:${colors.muted}`,
+    `--accent:${colors.accent}`,
+    `--track:${colors.track}`,
     `--font-size:${appearance.readerFontSize}px`,
     `--line-height:${LINE_HEIGHTS[appearance.readerLineSpacing]}`,
     `--font-family:${appearance.readerTypeface === 'serif' ? 'serif' : 'sans-serif'}`,
   ].join(';')
-}
-
-export function renderParagraphs(paragraphs: string[]): string {
-  return paragraphs.map((text) => `<p>${escapeHtml(text)}</p>`).join('')
 }
 
 export function renderReadingPage(
@@ -58,15 +70,24 @@ export function renderReadingPage(
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
+<meta name="referrer" content="no-referrer">
 <title>${escapeHtml(title)}</title>
 <style>${STYLESHEET}</style>
 </head>
-<body><main><h1>${escapeHtml(title)}</h1>${bodyHtml}</main></body>
+<body><main>${bodyHtml}</main></body>
 </html>`
 }
 
-/** The JavaScript that restyles an open reading page without reloading it. */
+/**
+ * The JavaScript that restyles an open reading page without reloading it. It
+ * keeps the first visible line in position, as WebKit has no scroll anchoring.
+ */
 export function createAppearanceScript(appearance: ReadingAppearance): string {
-  const style = JSON.stringify(getRootStyle(appearance))
-  return `document.documentElement.style.cssText = ${style};true`
+  return `{
+    const anchor = scrollY > 0 && document.caretRangeFromPoint(innerWidth / 2, 1);
+    const getAnchorTop = () => (anchor ? anchor.getBoundingClientRect().top : 0);
+    const previousTop = getAnchorTop();
+    document.documentElement.style.cssText = ${JSON.stringify(getRootStyle(appearance))};
+    scrollBy(0, getAnchorTop() - previousTop);
+  };true`
 }

@@ -1,40 +1,33 @@
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { parseAddress } from '@/core/browser/address'
 import { useBackHandler } from '@/utils/use-back-handler'
 
 import { Screen } from '../ui/screen'
 import { TextButton } from '../ui/section'
 import { SearchField } from '../ui/text-field'
+import {
+  AddressSuggestions,
+  type AddressSuggestionsProps,
+} from './address-suggestions'
 
-type Props = {
-  initialText: string
-  onOpenUrl: (url: string) => void
+type Props = AddressSuggestionsProps & {
+  onSubmit: () => void
   onClose: () => void
 }
 
 export function AddressEditor({
-  initialText,
-  onOpenUrl,
+  onSubmit,
   onClose,
+  ...suggestionProps
 }: Props): ReactElement {
   const { t } = useTranslation()
-  const [text, setText] = useState(initialText)
-  const [rejectedText, setRejectedText] = useState<string | null>(null)
   useBackHandler(onClose)
-
-  function submitText(): void {
-    const url = parseAddress(text)
-    if (!url) return setRejectedText(text)
-    onClose()
-    onOpenUrl(url)
-  }
 
   return (
     <Screen hasTabBar>
-      <View className='flex-row gap-4 px-4 py-1'>
+      <View className='flex-row items-center gap-4 px-4 pb-3 pt-1'>
         <View className='flex-1'>
           <SearchField
             autoFocus
@@ -43,22 +36,14 @@ export function AddressEditor({
             label={t('browser.address')}
             returnKeyType='go'
             submitBehavior='submit'
-            value={text}
-            errorMessage={
-              text === rejectedText ? t('browser.notAnAddress') : null
-            }
-            onChangeText={setText}
-            onSubmitEditing={submitText}
+            value={suggestionProps.text}
+            onChangeText={suggestionProps.onChangeText}
+            onSubmitEditing={() => onSubmit()}
           />
         </View>
-        <View className='h-touch justify-center'>
-          <TextButton
-            size='body'
-            label={t('common.cancel')}
-            onPress={onClose}
-          />
-        </View>
+        <TextButton size='body' label={t('common.cancel')} onPress={onClose} />
       </View>
+      <AddressSuggestions {...suggestionProps} />
     </Screen>
   )
 }

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import { getStory } from '@/constants/stories'
 import { formatHost } from '@/core/browser/address'
+import { isReadingSource } from '@/core/browser/page-source'
 import type { TabEntry } from '@/core/browser/tab-history'
+import { getEntryTitle } from '@/utils/reading-document.helpers'
 
 import { Icon, type IconName } from '../ui/icon'
 import { IconButton } from '../ui/icon-button'
@@ -14,7 +15,7 @@ import { Text } from '../ui/text'
 /** The bar never looks empty while a request awaits its first byte. */
 const MIN_VISIBLE_PROGRESS = 0.08
 
-type Props = {
+export type NavigationBarProps = {
   entry: TabEntry
   navigation: {
     canGoForward: boolean
@@ -25,17 +26,31 @@ type Props = {
   }
   onEditAddress: () => void
   onOpenMenu: () => void
+  onOpenAppearance: () => void
 }
 
-function describeLocation({ source, url }: TabEntry): {
+type Location = {
   icon: IconName
   text: string
-} {
-  if (source.kind === 'story') {
-    return { icon: 'book', text: getStory(source.storyId).title }
+  /** The end of a long host is the part that names the site. */
+  ellipsizeMode: 'head' | 'tail'
+}
+
+function describeLocation(entry: TabEntry): Location {
+  const { source, url } = entry
+  if (source.kind === 'story' || source.kind === 'text') {
+    const icon = source.kind === 'story' ? 'book' : 'clipboard'
+    return { icon, text: getEntryTitle(entry), ellipsizeMode: 'tail' }
+  }
+  if (source.kind === 'article') {
+    return {
+      icon: 'reader',
+      text: formatHost(source.url),
+      ellipsizeMode: 'head',
+    }
   }
   const icon = url.startsWith('https:') ? 'lock-closed' : 'globe-outline'
-  return { icon, text: formatHost(url) }
+  return { icon, text: formatHost(url), ellipsizeMode: 'head' }
 }
 
 export function NavigationBar({
@@ -43,7 +58,8 @@ export function NavigationBar({
   navigation,
   onEditAddress,
   onOpenMenu,
-}: Props): ReactElement {
+  onOpenAppearance,
+}: NavigationBarProps): ReactElement {
   const { t } = useTranslation()
   const location = describeLocation(entry)
   const isLoading = entry.progress < 1
@@ -68,18 +84,30 @@ export function NavigationBar({
           onPress={() => onEditAddress()}
           className='flex-1 flex-row items-center gap-2 pl-3 active:opacity-60'>
           <Icon name={location.icon} size={14} color='muted' />
-          {/* The end of a long host is the part that names the site. */}
-          <Text numberOfLines={1} ellipsizeMode='head' className='flex-1'>
+          <Text
+            numberOfLines={1}
+            ellipsizeMode={location.ellipsizeMode}
+            className='flex-1'>
             {location.text}
           </Text>
         </Pressable>
-        <IconButton
-          icon={isLoading ? 'close' : 'refresh'}
-          label={isLoading ? t('browser.stop') : t('browser.reload')}
-          size={19}
-          color='muted'
-          onPress={isLoading ? navigation.stop : navigation.reload}
-        />
+        {isReadingSource(entry.source) ? (
+          <IconButton
+            icon='text'
+            label={t('readerView.appearance')}
+            size={19}
+            color='accent'
+            onPress={onOpenAppearance}
+          />
+        ) : (
+          <IconButton
+            icon={isLoading ? 'close' : 'refresh'}
+            label={isLoading ? t('browser.stop') : t('browser.reload')}
+            size={19}
+            color='muted'
+            onPress={isLoading ? navigation.stop : navigation.reload}
+          />
+        )}
       </View>
       <IconButton
         icon='ellipsis-horizontal'

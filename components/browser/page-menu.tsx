@@ -1,24 +1,73 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
+import { type HomeScreenName } from '@/constants/home-screens'
+import { getWebUrl, type TabEntry } from '@/core/browser/tab-history'
+
+import { ScreenShortcuts } from '../home/screen-shortcuts'
 import { IconTile } from '../ui/icon'
+import { Spinner } from '../ui/progress'
 import { ActionRow } from '../ui/rows'
 import { MenuSheet } from '../ui/sheet'
 
-type Props = { onOpenStartPage: () => void; onClose: () => void }
+export type PageMenuProps = {
+  entry: TabEntry
+  isBookmarked: boolean
+  isExtractingArticle: boolean
+  onToggleBookmark: () => void
+  onToggleReaderView: () => Promise<void>
+  onOpenStartPage: () => void
+  onOpenScreen: (name: HomeScreenName) => void
+}
 
-export function PageMenu({ onOpenStartPage, onClose }: Props): ReactElement {
+export function PageMenu(
+  props: PageMenuProps & { onClose: () => void },
+): ReactElement {
   const { t } = useTranslation()
+  const { entry, isBookmarked, onClose } = props
+  const hasAddress = getWebUrl(entry) !== null
+  const isReaderView = entry.source.kind === 'article'
+
+  function runAction(action: () => void): void {
+    onClose()
+    action()
+  }
+
   return (
     <MenuSheet title={t('browser.menu')} onClose={onClose}>
+      {hasAddress && !entry.failure && (
+        <ActionRow
+          label={isReaderView ? t('readerView.close') : t('readerView.open')}
+          description={isReaderView ? undefined : t('readerView.description')}
+          leading={
+            <IconTile
+              name={isReaderView ? 'globe-outline' : 'reader-outline'}
+            />
+          }
+          onPress={() => props.onToggleReaderView().then(onClose)}>
+          {props.isExtractingArticle && <Spinner />}
+        </ActionRow>
+      )}
+      {hasAddress && (
+        <ActionRow
+          label={isBookmarked ? t('bookmarks.remove') : t('bookmarks.add')}
+          leading={<IconTile name={isBookmarked ? 'star' : 'star-outline'} />}
+          onPress={() => runAction(props.onToggleBookmark)}
+        />
+      )}
       <ActionRow
         label={t('browser.startPage')}
         leading={<IconTile name='home-outline' />}
-        onPress={() => {
-          onClose()
-          onOpenStartPage()
-        }}
+        onPress={() => runAction(props.onOpenStartPage)}
       />
+      <View className='px-4 pt-3'>
+        <ScreenShortcuts
+          names={['paste', 'dictionary', 'bookmarks', 'history']}
+          background='fill'
+          onOpenScreen={(name) => runAction(() => props.onOpenScreen(name))}
+        />
+      </View>
     </MenuSheet>
   )
 }

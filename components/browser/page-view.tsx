@@ -44,6 +44,8 @@ export function PageView({
         allowsFullscreenVideo
         allowsLinkPreview={false}
         thirdPartyCookiesEnabled={false}
+        // Reader view has an `https:` origin, and an article's images may not.
+        mixedContentMode='compatibility'
         decelerationRate={0.998}
         style={{
           backgroundColor:

@@ -1,10 +1,12 @@
 import { create } from 'zustand'
 
+import type { PageSource } from '@/core/browser/page-source'
 import {
+  closeEntries,
   type EntryUpdate,
+  getCurrentEntry,
   INITIAL_TAB_HISTORY,
   moveInHistory,
-  type PageSource,
   pushEntry,
   recreateEntry,
   type TabEntry,
@@ -16,7 +18,15 @@ export const useBrowserStore = create<TabHistory>(() => INITIAL_TAB_HISTORY)
 
 export const browserActions = {
   openPage(source: PageSource): void {
-    useBrowserStore.setState((history) => pushEntry(history, source))
+    useBrowserStore.setState((history) => {
+      const isOnStartPage = getCurrentEntry(history).source.kind === 'start'
+      return isOnStartPage && source.kind === 'start'
+        ? history
+        : pushEntry(history, source)
+    })
+  },
+  closePages(): void {
+    useBrowserStore.setState(closeEntries)
   },
   moveInHistory(step: -1 | 1): void {
     useBrowserStore.setState((history) => moveInHistory(history, step))

@@ -52,7 +52,11 @@ export function isSameOrigin(leftUrl: string, rightUrl: string): boolean {
   return origin !== undefined && origin === parseUrl(rightUrl)?.origin
 }
 
+export function removeFragment(url: string): string {
+  return url.split('#')[0]
+}
+
 /** Whether the URLs differ at most in their fragments. */
 export function isSameDocument(leftUrl: string, rightUrl: string): boolean {
-  return leftUrl.split('#')[0] === rightUrl.split('#')[0]
+  return removeFragment(leftUrl) === removeFragment(rightUrl)
 }

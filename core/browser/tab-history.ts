@@ -1,8 +1,4 @@
-/** What the Browser tab can show. */
-export type PageSource =
-  | { kind: 'start' }
-  | { kind: 'web'; url: string }
-  | { kind: 'story'; storyId: string }
+import type { DocumentSource, PageSource } from './page-source'
 
 /** The origin of the pages that the app generates. It never resolves. */
 export const LOCAL_PAGE_URL = 'https://diandu.invalid/'
@@ -71,6 +67,21 @@ export function getCurrentEntry({ entries, index }: TabHistory): TabEntry {
   return entries[index]
 }
 
+/** What `entry` shows now, after any links followed in it. */
+export function getDocumentSource({
+  source,
+  url,
+}: Pick<TabEntry, 'source' | 'url'>): DocumentSource | null {
+  if (source.kind === 'start') return null
+  return source.kind === 'web' ? { kind: 'web', url } : source
+}
+
+/** The address of a web page or of the article in reader view. */
+export function getWebUrl({ source, url }: TabEntry): string | null {
+  if (source.kind === 'article') return source.url
+  return source.kind === 'web' ? url : null
+}
+
 /**
  * The entries that have a WebView: the current one, and the last web page
  * before it, so that Back returns to that page as it was, even offline.
@@ -90,6 +101,11 @@ export function pushEntry(history: TabHistory, source: PageSource): TabHistory {
   return { entries: [...history.entries.slice(0, index), entry], index }
 }
 
+/** Leaves only the start page, and so unmounts every WebView. */
+export function closeEntries(history: TabHistory): TabHistory {
+  return pushEntry({ ...history, index: -1 }, { kind: 'start' })
+}
+
 export function updateEntry(
   history: TabHistory,
   id: number,
@@ -106,7 +122,8 @@ export function recreateEntry(
   history: TabHistory,
   { id, source, url }: TabEntry,
 ): TabHistory {
-  const latestSource = source.kind === 'web' ? { ...source, url } : source
+  const latestSource =
+    source.kind === 'web' ? { ...source, url, restoresScroll: true } : source
   return updateEntry(history, id, () =>
     createEntry(getNextId(history), latestSource),
   )

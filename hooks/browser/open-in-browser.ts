@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 
 import { browserActions } from '@/controllers/stores/browser.store'
-import type { PageSource } from '@/core/browser/tab-history'
+import type { PageSource } from '@/core/browser/page-source'
 
 /** Shows `source` in the Browser tab, from any other screen. */
 export function openInBrowser(source: PageSource): void {

@@ -1,15 +1,8 @@
 import { useEffect, useMemo } from 'react'
 import type { LayoutChangeEvent } from 'react-native'
 
-import {
-  browserActions,
-  useBrowserStore,
-} from '@/controllers/stores/browser.store'
-import {
-  getCurrentEntry,
-  type PageSource,
-  type TabEntry,
-} from '@/core/browser/tab-history'
+import { useBrowserStore } from '@/controllers/stores/browser.store'
+import { getCurrentEntry, type TabEntry } from '@/core/browser/tab-history'
 import type { PageSession } from '@/core/reader/page-session'
 import {
   createPrestudySession,
@@ -32,7 +25,6 @@ export type Browser = Reader & {
   navigation: TabNavigation
   externalLink: LinkPolicy['externalLink']
   prestudy: PrestudySession
-  openPage: (source: PageSource) => void
   openPrestudy: () => void
   onPageLayout: (event: LayoutChangeEvent) => void
 }
@@ -69,7 +61,6 @@ export function useBrowser(): Browser {
     navigation,
     externalLink: linkPolicy.externalLink,
     prestudy,
-    openPage: browserActions.openPage,
     openPrestudy: () => runIfPremium(prestudy.open),
     onPageLayout: useSheetOverlap(page, {
       isSheetOpen: isPopupOpen || isPrestudyOpen,

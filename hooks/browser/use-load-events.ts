@@ -10,12 +10,15 @@ import {
 import type { TabEntry } from '@/core/browser/tab-history'
 
 import { useIsOnline } from '../use-is-online'
+import type { ScrollPositions } from './use-scroll-positions'
 
 /** A page that kills its process twice within this time is not reloaded. */
 const CRASH_LOOP_INTERVAL_MS = 20_000
 
 /** Returns the WebView props that keep an entry's load state current. */
-export function useLoadEvents(): (entry: TabEntry) => WebViewProps {
+export function useLoadEvents(
+  scrollPositions: ScrollPositions,
+): (entry: TabEntry) => WebViewProps {
   const isOnline = useIsOnline()
   const crashTimesByUrl = useRef(new Map<string, number>())
 
@@ -43,10 +46,14 @@ export function useLoadEvents(): (entry: TabEntry) => WebViewProps {
       browserActions.updateEntry(entry.id, (latest) =>
         getProgressPatch(latest, nativeEvent, nativeEvent.progress),
       ),
-    onLoad: ({ nativeEvent }) =>
+    onLoad({ nativeEvent }) {
       browserActions.updateEntry(entry.id, (latest) =>
         getProgressPatch(latest, nativeEvent, 1),
-      ),
+      )
+      // Images and late content have moved the text since the page was ready.
+      scrollPositions.restorePosition(entry)
+      scrollPositions.cancelRestore(entry.id)
+    },
     onError(event) {
       // Suppresses the library's own error view.
       event.preventDefault()

@@ -7,6 +7,8 @@ import { getCurrentEntry, type TabEntry } from '@/core/browser/tab-history'
 import { createMessageFilter } from '@/core/protocol/message-filter'
 import type { PageSession } from '@/core/reader/page-session'
 
+import type { ScrollPositions } from './use-scroll-positions'
+
 /** Long enough for a long press and a drag of the selection handles. */
 const GESTURE_TIMEOUT_MS = 5_000
 
@@ -15,6 +17,7 @@ type MessageProps = Pick<WebViewProps, 'onMessage' | 'onTouchStart'>
 /** Returns the WebView props that pass an entry's valid messages to `page`. */
 export function usePageMessages(
   page: PageSession,
+  scrollPositions: ScrollPositions,
 ): (entry: TabEntry) => MessageProps {
   const [parseMessage] = useState(() => createMessageFilter())
   const gestureExpiryTime = useRef(0)
@@ -23,6 +26,7 @@ export function usePageMessages(
     // A native touch is the one signal that a page cannot forge.
     onTouchStart() {
       gestureExpiryTime.current = Date.now() + GESTURE_TIMEOUT_MS
+      scrollPositions.cancelRestore(id)
     },
 
     onMessage({ nativeEvent }) {
@@ -31,6 +35,10 @@ export function usePageMessages(
         current.id === id && isSameOrigin(nativeEvent.url, current.url)
       const message = isFromTopPage && parseMessage(String(nativeEvent.data))
       if (!message) return
+      if (message.type === 'ready') scrollPositions.restorePosition(current)
+      if (message.type === 'scroll') {
+        scrollPositions.savePosition(current, message.ratio)
+      }
 
       const hasUserGesture = Date.now() < gestureExpiryTime.current
       if (message.type === 'lookup') gestureExpiryTime.current = 0

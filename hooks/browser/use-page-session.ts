@@ -3,7 +3,12 @@ import { useEffect, useMemo } from 'react'
 import pageScripts from '@/assets/generated/page-scripts.json'
 import { useBrowserStore } from '@/controllers/stores/browser.store'
 import { usePreferencesStore } from '@/controllers/stores/preferences.store'
-import { getCurrentEntry, type TabEntry } from '@/core/browser/tab-history'
+import { removeFragment } from '@/core/browser/address'
+import {
+  getCurrentEntry,
+  getWebUrl,
+  type TabEntry,
+} from '@/core/browser/tab-history'
 import { createMessageScript } from '@/core/protocol/message-script'
 import { getAnnotationKey } from '@/core/reader/annotation-settings'
 import {
@@ -24,16 +29,13 @@ function createWebViewPort(entryId: number): PagePort {
     // A WebView runs injected scripts in order, so there is nothing to await.
     loadArticleScript: async () =>
       runScript(`${pageScripts.articleScript};true`),
-    getSourceUrl() {
-      const { source, url } = getCurrentEntry(useBrowserStore.getState())
-      return source.kind === 'web' ? url : null
-    },
+    getSourceUrl: () => getWebUrl(getCurrentEntry(useBrowserStore.getState())),
   }
 }
 
 /** Changes whenever the tab shows another document. */
 export function getDocumentKey({ id, url, failure }: TabEntry): string {
-  return JSON.stringify([id, url.split('#')[0], failure])
+  return JSON.stringify([id, removeFragment(url), failure])
 }
 
 /** The reader's session with the page that `entry` shows. */

@@ -2,30 +2,33 @@ import { useEffect } from 'react'
 import type { WebViewProps } from 'react-native-webview'
 
 import pageScripts from '@/assets/generated/page-scripts.json'
-import { getStory } from '@/constants/stories'
 import { useBrowserStore } from '@/controllers/stores/browser.store'
+import type { Dictionary } from '@/core'
+import type { PageSource } from '@/core/browser/page-source'
 import {
   getCurrentEntry,
   listMountedEntries,
   LOCAL_PAGE_URL,
-  type PageSource,
   type TabEntry,
 } from '@/core/browser/tab-history'
 import type { PageSession } from '@/core/reader/page-session'
 import type { WebViewComponent } from '@/services/platform-services'
+import { buildReadingDocument } from '@/utils/reading-document.helpers'
 import {
   createAppearanceScript,
   type ReadingAppearance,
-  renderParagraphs,
   renderReadingPage,
 } from '@/utils/reading-page.helpers'
 
 import { useAppColorScheme } from '../use-app-theme'
+import { useDictionary } from '../use-dictionary'
 import { usePlatformServices } from '../use-platform-services'
 import { useSettings } from '../use-settings'
 import type { LinkPolicy } from './use-link-policy'
 import { useLoadEvents } from './use-load-events'
+import { useMediaPause } from './use-media-pause'
 import { usePageMessages } from './use-page-messages'
+import { useScrollPositions } from './use-scroll-positions'
 import { getWebView, registerWebView } from './web-view-registry'
 
 const CONTENT_SCRIPT = `${pageScripts.contentScript};true`
@@ -39,13 +42,13 @@ export type PageViewModel = {
 }
 
 function getWebViewSource(
+  dictionary: Dictionary,
   source: PageSource,
   appearance: ReadingAppearance,
 ): WebViewProps['source'] {
   if (source.kind === 'start') return undefined
   if (source.kind === 'web') return { uri: source.url }
-  const story = getStory(source.storyId)
-  const document = { ...story, bodyHtml: renderParagraphs(story.paragraphs) }
+  const document = buildReadingDocument(dictionary, source)
   return {
     html: renderReadingPage(document, appearance),
     baseUrl: LOCAL_PAGE_URL,
@@ -58,10 +61,13 @@ export function usePageViews(
   { getLinkProps }: LinkPolicy,
 ): PageViewModel[] {
   const { WebView } = usePlatformServices()
-  const getMessageProps = usePageMessages(page)
-  const getLoadProps = useLoadEvents()
+  const dictionary = useDictionary()
+  const scrollPositions = useScrollPositions()
+  const getMessageProps = usePageMessages(page, scrollPositions)
+  const getLoadProps = useLoadEvents(scrollPositions)
   const history = useBrowserStore()
   const current = getCurrentEntry(history)
+  useMediaPause(current)
 
   const appearance = { ...useSettings(), colorScheme: useAppColorScheme() }
   const appearanceScript =
@@ -75,7 +81,7 @@ export function usePageViews(
     entry,
     isVisible: entry === current && !entry.failure,
     WebView,
-    getSource: () => getWebViewSource(entry.source, appearance),
+    getSource: () => getWebViewSource(dictionary, entry.source, appearance),
     webViewProps: {
       ...getMessageProps(entry),
       ...getLoadProps(entry),

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { DictionarySearch } from '@/components/dictionary/dictionary-search'
+import { WordPopup } from '@/components/popup/word-popup'
+import { BackHeader, Screen } from '@/components/ui/screen'
+import { openInBrowser } from '@/hooks/browser/open-in-browser'
+import { useDictionarySearch } from '@/hooks/home/use-dictionary-search'
+import { useReader } from '@/hooks/reader/use-reader'
+import { useSettings } from '@/hooks/use-settings'
+import { leaveScreen } from '@/utils/navigation.helpers'
+
+export default function DictionaryScreen(): ReactElement {
+  const { t } = useTranslation()
+  const { popup } = useReader()
+  const search = useDictionarySearch()
+  const settings = useSettings()
+  return (
+    <Screen>
+      <BackHeader title={t('home.screens.dictionary')} onBack={leaveScreen} />
+      <DictionarySearch
+        {...search}
+        settings={settings}
+        onFocus={popup.close}
+        onOpenWord={popup.openWord}
+      />
+      <WordPopup
+        popup={popup}
+        onOpenUrl={(url) => openInBrowser({ kind: 'web', url })}
+      />
+    </Screen>
+  )
+}
