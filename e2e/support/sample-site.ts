@@ -14,7 +14,7 @@ export function createSitePage(body: string, title = '城市里的夜市') {
     </style>${body}`
 }
 
-const ARTICLE_PAGE = createSitePage(`
+export const ARTICLE_PAGE = createSitePage(`
   <nav><a href="/">首页</a> <a href="/sports">栏目</a></nav>
   <article>
     <h1>城市里的夜市</h1>
