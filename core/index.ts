@@ -22,3 +22,4 @@ export {
   formatAnkiExport,
 } from './saved-words/anki-export'
 export type { ChineseScript } from './settings/settings-schema'
+export { splitSpeechChunks } from './speech/speech-chunks'

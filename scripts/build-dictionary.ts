@@ -33,6 +33,17 @@ function writeFileAtomically(
   renameSync(temporaryPath, filePath)
 }
 
+function writeDictionary(bytes: Uint8Array, version: number): void {
+  const manifest = {
+    version,
+    formatVersion: DICTIONARY_FORMAT_VERSION,
+    sizeBytes: bytes.length,
+    sha256: createHash('sha256').update(bytes).digest('hex'),
+  }
+  writeFileAtomically(DICTIONARY_PATH, bytes)
+  writeFileAtomically(MANIFEST_PATH, `${JSON.stringify(manifest, null, 2)}\n`)
+}
+
 const version = readVersion()
 const faults: string[] = []
 const bytes = compileDictionary(version, (location, cause) => {
@@ -42,14 +53,7 @@ const bytes = compileDictionary(version, (location, cause) => {
 if (faults.length > 0) {
   console.error(`${faults.join('\n')}\nFaults in data/: ${faults.length}`)
 }
-const manifest = {
-  version,
-  formatVersion: DICTIONARY_FORMAT_VERSION,
-  sizeBytes: bytes.length,
-  sha256: createHash('sha256').update(bytes).digest('hex'),
-}
-writeFileAtomically(DICTIONARY_PATH, bytes)
-writeFileAtomically(MANIFEST_PATH, `${JSON.stringify(manifest, null, 2)}\n`)
+writeDictionary(bytes, version)
 console.log(
-  `Built ${DICTIONARY_PATH}: version ${version}, ${(bytes.length / 1e6).toFixed(1)} MB`,
+  `Built ${DICTIONARY_PATH}: version ${version}, ${bytes.length} bytes`,
 )

@@ -86,8 +86,7 @@ export function convertScript(
  * The output for each code unit of the part's source. The last character takes
  * what remains of a longer output.
  */
-function alignOutput({ source, output }: ConvertedPart): string[] {
-  if (source.length === output.length) return output.split('')
+function alignCharacters(source: string, output: string): string[] {
   const sourceCharacters = Array.from(source)
   const outputCharacters = Array.from(output)
   return sourceCharacters.flatMap((character, index) => {
@@ -95,6 +94,17 @@ function alignOutput({ source, output }: ConvertedPart): string[] {
     const aligned = outputCharacters.slice(index, end).join('')
     return character.length === 1 ? [aligned] : [aligned, '']
   })
+}
+
+/** The dots in a name such as 克里斯托弗·诺兰 are outside every token. */
+function alignOutput({ source, output }: ConvertedPart): string[] {
+  const sourceNames = source.split(/(·)/)
+  const outputNames = output.split(/(·)/)
+  return sourceNames.length === outputNames.length
+    ? sourceNames.flatMap((name, index) =>
+        alignCharacters(name, outputNames[index]),
+      )
+    : alignCharacters(source, output)
 }
 
 /**

@@ -17,7 +17,7 @@ export function splitTerms(text: string): string[] {
     .replace(/[^a-z0-9]+/g, ' ')
     .trim()
     .replace(/^(to be|to|an?|the) /, '')
-    .replace(/( (at|for|of|sb|sth|to|with))+$/, '')
+    .replace(/( (sb|sth|to))+$/, '')
   return phrase === '' ? [] : phrase.split(' ')
 }
 
@@ -34,6 +34,7 @@ export type GlossMatch = {
   glossIndex: number
   /** The number of terms in the gloss besides the query's. */
   extraTermCount: number
+  isExact: boolean
 }
 
 /** Lower for a common word, an early gloss and a short gloss. */
@@ -46,13 +47,13 @@ function getMatchCost({
   return (wordIndex + 500) * (glossIndex + 1) * (extraTermCount + 1)
 }
 
-/** Orders whole glosses before partial ones, and each group by cost. */
+/** Orders exact matches before partial ones, and each group by cost. */
 export function compareGlossMatches(
   left: GlossMatch,
   right: GlossMatch,
 ): number {
   return (
-    Math.sign(left.extraTermCount) - Math.sign(right.extraTermCount) ||
+    Number(right.isExact) - Number(left.isExact) ||
     getMatchCost(left) - getMatchCost(right)
   )
 }

@@ -9,6 +9,10 @@ import { getDefaultWordIndex, getWordIndexes, getWordPinyin } from './words'
 /** In code units. Proverbs are offered although they are never tokens. */
 const MAX_MATCH_LENGTH = 20
 
+function isChineseWord(headword: string): boolean {
+  return Array.from(headword).length > 1 && containsHan(headword)
+}
+
 /** The headwords that cover `offset`, longest first. */
 function findCoveringTokens(
   dictionary: Dictionary,
@@ -25,7 +29,7 @@ function findCoveringTokens(
     ) {
       const headword = text.slice(start, start + length)
       const value = findValue(dictionary.headwords, headword)
-      if (value === null || !containsHan(headword)) continue
+      if (value === null || !isChineseWord(headword)) continue
       const wordIndex = getDefaultWordIndex(dictionary, value)
       tokens.push(createToken(dictionary, wordIndex, start, start + length))
     }
@@ -87,6 +91,7 @@ export function findMatches(
   text: string,
   offset: number,
 ): Token[] {
+  if (offset < 0) return []
   const normalized = normalizeText(dictionary, text)
   const normalizedOffset =
     normalized.sourceOffsets?.findIndex((source) => source >= offset) ?? offset

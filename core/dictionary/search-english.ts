@@ -27,14 +27,11 @@ const INFLECTIONS: [RegExp, string][] = [
 
 function findTermRange(dictionary: Dictionary, term: string): PrefixRange {
   const { englishTerms } = dictionary
-  const range = findPrefixRange(
+  return findPrefixRange(
     englishTerms.starts.length - 1,
     (index) => getText(englishTerms, index),
     term,
   )
-  return term.length < MIN_PREFIX_LENGTH
-    ? { ...range, end: range.exactEnd }
-    : range
 }
 
 function searchTerm(dictionary: Dictionary, term: string): SearchMatches {
@@ -43,7 +40,8 @@ function searchTerm(dictionary: Dictionary, term: string): SearchMatches {
   const postings =
     start < exactEnd ? Array.from(getList(englishPostings, start)) : []
   const completions: number[] = []
-  for (let index = exactEnd; index < end; index++) {
+  const completionEnd = term.length < MIN_PREFIX_LENGTH ? exactEnd : end
+  for (let index = exactEnd; index < completionEnd; index++) {
     completions.push(
       ...getList(englishPostings, index).subarray(0, WORDS_PER_COMPLETION),
     )
@@ -80,7 +78,7 @@ function findPhraseCandidates(
 ): Uint32Array {
   const { starts, items } = dictionary.englishPostings
   const postingLists = terms.flatMap((term, index) => {
-    if (STOP_WORDS.has(term)) return []
+    if (term.length === 1 || STOP_WORDS.has(term)) return []
     const isLast = index === terms.length - 1
     const { start, exactEnd, end } = findTermRange(dictionary, term)
     return items.subarray(starts[start], starts[isLast ? end : exactEnd])
@@ -107,7 +105,7 @@ function findGlossMatches(
       gloss.some((glossTerm) => glossTerm.startsWith(term)),
     )
     return hasEveryTerm && extraTermCount >= 0
-      ? { wordIndex, glossIndex, extraTermCount }
+      ? { wordIndex, glossIndex, extraTermCount, isExact: extraTermCount === 0 }
       : []
   })
 }
@@ -120,8 +118,8 @@ function searchPhrase(dictionary: Dictionary, terms: string[]): SearchMatches {
     .flatMap((wordIndex) => findGlossMatches(dictionary, wordIndex, terms))
     .sort(compareGlossMatches)
   const matches: SearchMatches = { exact: [], partial: [] }
-  for (const { wordIndex, extraTermCount } of glossMatches) {
-    matches[extraTermCount === 0 ? 'exact' : 'partial'].push(wordIndex)
+  for (const { wordIndex, isExact } of glossMatches) {
+    matches[isExact ? 'exact' : 'partial'].push(wordIndex)
   }
   return matches
 }

@@ -29,6 +29,9 @@ function searchLatin(
   maxResultCount: number,
 ): number[] {
   const pinyin = searchPinyin(dictionary, query, maxResultCount)
+  if (query.length === 1 && pinyin.partial.length > 0) {
+    return pinyin.exact.concat(pinyin.partial)
+  }
   const english = searchEnglish(dictionary, query)
   const { hskNew, hskOld } = dictionary.words
   const promotedEnglish = english.exact

@@ -1,6 +1,6 @@
 /** After these, 一 is a digit or an ordinal, or it ends a word. */
 const FIRST_TONE_PREFIX =
-  /([第初十零〇二三四五六七八九统統唯惟单單专專之其逐划劃合归歸]|星期|礼拜|禮拜|^[周週万萬])$/
+  /([第初十零〇二三四五六七八九统統唯惟独獨举舉单單专專之其逐划劃合归歸]|星期|礼拜|禮拜|^[周週万萬])$/
 
 /** Before these, 一 is a digit or an ordinal. */
 const FIRST_TONE_SUFFIX =

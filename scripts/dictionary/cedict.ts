@@ -49,23 +49,28 @@ function parseEntry(match: RegExpMatchArray): SourceEntry {
   }
 }
 
+/** `sources` are the entries that led here, which a cycle would return to. */
 function resolveRedirect(
   entry: SourceEntry,
   entriesByHeadword: Map<string, SourceEntry[]>,
+  sources: SourceEntry[] = [],
 ): SourceEntry {
   const { redirect } = entry
   if (redirect === null) return entry
+  const visited = [...sources, entry]
   const pinyin = redirect.pinyin || entry.pinyin
   const candidates = entriesByHeadword.get(redirect.simplified) ?? []
-  const [target] = sortByKeys(
-    candidates.filter((candidate) => candidate.redirect === null),
+  const [bestCandidate] = sortByKeys(
+    candidates.filter((candidate) => !visited.includes(candidate)),
     (candidate) => [
       candidate.pinyin.toLowerCase() !== pinyin.toLowerCase(),
+      candidate.redirect !== null,
       candidate.traditional !== redirect.traditional,
       candidate.pinyin !== pinyin,
     ],
   )
-  if (!target) return entry
+  if (!bestCandidate) return entry
+  const target = resolveRedirect(bestCandidate, entriesByHeadword, visited)
   // In Simplified, the note on 這裏 would read "这里: variant of 这里".
   const notes = target.simplified === entry.simplified ? [] : entry.defs
   return {

@@ -5,7 +5,12 @@ import type { SentenceRecord } from '@/core/dictionary/word-records'
 
 import { groupBy } from './collections'
 import { formatSentencePinyin, segmentExample } from './example-pinyin'
-import { type DataLine, readDataLines, type ReportFault } from './source-files'
+import {
+  type DataLine,
+  parseWordField,
+  readDataLines,
+  type ReportFault,
+} from './source-files'
 
 export type ExampleSentence = SentenceRecord & {
   location: string
@@ -31,8 +36,7 @@ function findWordToken(
   tokens: Token[],
   reportCause: (cause: string) => void,
 ): Token | undefined {
-  const [headword, ...syllables] = wordField.split(/\s+/)
-  const pinyin = syllables.join(' ').toLowerCase()
+  const { headword, pinyin } = parseWordField(wordField)
   const texts = tokens.map((token) =>
     zh.slice(token.startOffset, token.endOffset),
   )
@@ -72,7 +76,7 @@ function parseExample(
   const tokens = segmentExample(dictionary, zh, overrideField, reportCause)
   return {
     location,
-    headword: wordField.split(/\s+/)[0],
+    headword: parseWordField(wordField).headword,
     zh,
     pinyin: formatSentencePinyin(dictionary, zh, tokens),
     en,

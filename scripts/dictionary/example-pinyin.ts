@@ -119,6 +119,17 @@ export function segmentExample(
   return [...tokens, ...segmentGap(offset, sentence.length)]
 }
 
+const formattedWords = new Map<number, string>()
+
+/** A word's Pinyin has the capitals of a name, which a token's lacks. */
+function formatWord(dictionary: Dictionary, entryId: number): string {
+  const formatted =
+    formattedWords.get(entryId) ??
+    formatPinyinWord(findWordById(dictionary, entryId)?.pinyin ?? '')
+  formattedWords.set(entryId, formatted)
+  return formatted
+}
+
 function formatPunctuation(text: string): string {
   return Array.from(
     text,
@@ -135,10 +146,8 @@ export function formatSentencePinyin(
   let pinyin = ''
   let offset = 0
   for (const { startOffset, endOffset, entryId } of tokens) {
-    // A word's Pinyin has the capitals that a token's lacks.
-    const word = entryId === null ? null : findWordById(dictionary, entryId)
     pinyin += formatPunctuation(sentence.slice(offset, startOffset)) || ' '
-    pinyin += formatPinyinWord(word?.pinyin ?? '')
+    pinyin += entryId === null ? '' : formatWord(dictionary, entryId)
     offset = endOffset
   }
   return (pinyin + formatPunctuation(sentence.slice(offset)))

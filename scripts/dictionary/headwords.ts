@@ -2,6 +2,7 @@ import { containsHan } from '@/core/text/han'
 
 import { appendToList, sortByKeys } from './collections'
 import { convertToHongKong, convertToOpenCc, convertToTaiwan } from './opencc'
+import { parseWordField } from './source-files'
 import { getLowestLevel, isMinorEntry, isProperNoun, type Word } from './words'
 
 /** The words of each headword in either script. */
@@ -78,8 +79,7 @@ export function findWord(
   headwords: Headwords,
   wordField: string,
 ): Word | undefined {
-  const [headword, ...syllables] = wordField.split(/\s+/)
-  const pinyin = syllables.join(' ').toLowerCase()
+  const { headword, pinyin } = parseWordField(wordField)
   const words = headwords
     .get(headword)
     ?.filter((word) => pinyin === '' || word.pinyin === pinyin)

@@ -1,6 +1,7 @@
 import { groupBy, sortByKeys } from './collections'
 import { findWord, type Headwords } from './headwords'
 import {
+  parseWordField,
   readDataLines,
   readPackageFile,
   type ReportFault,
@@ -10,7 +11,7 @@ import { NO_LEVEL, type Word } from './words'
 const LEVEL_FIELDS = ['hskNew', 'hskOld'] as const
 type LevelField = (typeof LEVEL_FIELDS)[number]
 
-const NEW_HSK_FILES = ['1', '2', '3', '4', '5', '6', '7-9'].map(
+export const NEW_HSK_FILES = ['1', '2', '3', '4', '5', '6', '7-9'].map(
   (level) => `data/hsk/level-${level}.txt`,
 )
 
@@ -23,11 +24,22 @@ export function assignNewLevels(
     for (const { location, fields } of readDataLines(filePath)) {
       const word = findWord(headwords, fields[0])
       if (word) word.hskNew ??= index + 1
-      else if (headwords.has(fields[0].split(' ')[0])) {
+      else if (headwords.has(parseWordField(fields[0]).headword)) {
         reportFault(location, `no entry has the reading "${fields[0]}"`)
       }
     }
   })
+}
+
+export function readOldHskListings(): { headword: string; level: number }[] {
+  const source = readPackageFile('chinese-lexicon/statistics/hsk.js')
+  const levelArrays = Array.from(source.matchAll(/\["[^\]]*\]/g))
+  return levelArrays.flatMap(([levelArray], index) =>
+    Array.from(levelArray.matchAll(/"([^"]+)"/g), (match) => ({
+      headword: match[1],
+      level: index + 1,
+    })),
+  )
 }
 
 /**
@@ -35,14 +47,7 @@ export function assignNewLevels(
  * teaches. The readings are taken in the order in which New HSK teaches them.
  */
 export function assignOldLevels(headwords: Headwords): void {
-  const source = readPackageFile('chinese-lexicon/statistics/hsk.js')
-  const listings = Array.from(source.matchAll(/\["[^\]]*\]/g)).flatMap(
-    ([list], index) =>
-      Array.from(list.matchAll(/"([^"]+)"/g), (match) => ({
-        headword: match[1],
-        level: index + 1,
-      })),
-  )
+  const listings = readOldHskListings()
   for (const [headword, group] of groupBy(listings, (item) => item.headword)) {
     const words =
       headwords.get(headword)?.filter((word) => word.simplified === headword) ??

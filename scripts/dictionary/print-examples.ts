@@ -1,7 +1,7 @@
 // Usage: npx tsx scripts/dictionary/print-examples.ts [file.tsv ...]
 // Prints each example with its Pinyin, for review, and the faults to stderr.
-import { parseExamples, readExampleLines } from './example-checks'
 import { readBuiltDictionary } from './dictionary-file'
+import { parseExamples, readExampleLines } from './example-checks'
 import { readDataLines } from './source-files'
 
 const filePaths = process.argv.slice(2)

@@ -9,9 +9,10 @@ import { getPinyinKey } from '@/core/text/pinyin-query'
 
 import { appendToList, sortByKeys } from './collections'
 import { buildListTable, buildTextTable } from './table-builders'
-import type { Word } from './words'
+import { getLowestLevel, type Word } from './words'
 
 const MAX_EXACT_COUNT = 0xff
+const MAX_BASIC_LEVEL = 2
 
 export function buildPinyinIndex(
   words: Word[],
@@ -27,12 +28,23 @@ function collectGlossMatches(words: Word[]): Map<string, GlossMatch[]> {
   words.forEach((word, wordIndex) => {
     const glosses = splitGlosses(word.entries.flatMap((entry) => entry.defs))
     glosses.forEach((terms, glossIndex) => {
-      const match = { wordIndex, glossIndex, extraTermCount: terms.length - 1 }
-      for (const term of terms) {
-        if (terms.length === 1 || !STOP_WORDS.has(term)) {
-          appendToList(matchesByTerm, term, match)
-        }
-      }
+      const extraTermCount = terms.length - 1
+      // "Milk" is an exact match for a basic word that means "cow's milk".
+      const isBasicGloss =
+        glossIndex === 0 &&
+        extraTermCount === 1 &&
+        getLowestLevel(word) <= MAX_BASIC_LEVEL
+      terms.forEach((term, termIndex) => {
+        if (extraTermCount > 0 && STOP_WORDS.has(term)) return
+        const isExact =
+          extraTermCount === 0 || (isBasicGloss && termIndex === 1)
+        appendToList(matchesByTerm, term, {
+          wordIndex,
+          glossIndex,
+          extraTermCount,
+          isExact,
+        })
+      })
     })
   })
   return matchesByTerm
@@ -54,9 +66,7 @@ export function buildEnglishIndex(
     englishPostings: {
       ...buildListTable(matchLists.map(getDistinctWordIndexes)),
       exactCounts: Uint8Array.from(matchLists, (matches) => {
-        const exactMatches = matches.filter(
-          (match) => match.extraTermCount === 0,
-        )
+        const exactMatches = matches.filter((match) => match.isExact)
         return Math.min(
           getDistinctWordIndexes(exactMatches).length,
           MAX_EXACT_COUNT,

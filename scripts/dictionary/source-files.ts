@@ -23,6 +23,15 @@ export function readDataLines(filePath: string): DataLine[] {
   return parseDataLines(filePath, readFileSync(filePath, 'utf8'))
 }
 
+/** `长 chang2`, or `学习` with an empty `pinyin`. */
+export function parseWordField(wordField: string): {
+  headword: string
+  pinyin: string
+} {
+  const [headword, ...syllables] = wordField.split(/\s+/)
+  return { headword, pinyin: syllables.join(' ').toLowerCase() }
+}
+
 /** The data packages are read as text, so that none of their code runs. */
 export function readPackageFile(filePath: string): string {
   return readFileSync(path.join('node_modules', filePath), 'utf8')
