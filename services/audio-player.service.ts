@@ -1,9 +1,4 @@
-import {
-  type AudioPlayer as NativePlayer,
-  type AudioStatus,
-  createAudioPlayer,
-  setAudioModeAsync,
-} from 'expo-audio'
+import type * as ExpoAudio from 'expo-audio'
 
 import type {
   AudioClip,
@@ -14,7 +9,10 @@ import type {
 /** iOS can report the pause at the end of a clip before `didJustFinish`. */
 const END_MARGIN_SECONDS = 0.1
 
-function isPausedMidClip(player: NativePlayer, status: AudioStatus): boolean {
+function isPausedMidClip(
+  player: ExpoAudio.AudioPlayer,
+  status: ExpoAudio.AudioStatus,
+): boolean {
   return (
     !status.playing &&
     !status.isBuffering &&
@@ -25,10 +23,9 @@ function isPausedMidClip(player: NativePlayer, status: AudioStatus): boolean {
 }
 
 function openClip(
-  audioUrl: string,
+  player: ExpoAudio.AudioPlayer,
   { signal, onEvent }: ClipOptions,
 ): Promise<AudioClip> {
-  const player = createAudioPlayer(audioUrl)
   let phase: 'loading' | 'paused' | 'starting' | 'playing' = 'loading'
 
   const controls: Omit<AudioClip, 'durationMs'> = {
@@ -55,7 +52,7 @@ function openClip(
       resolve({ ...controls, durationMs: player.duration * 1000 })
     }
 
-    function handleStatus(status: AudioStatus): void {
+    function handleStatus(status: ExpoAudio.AudioStatus): void {
       if (phase === 'loading') {
         if (status.error)
           reject(new Error(`Audio load failed: ${status.error}`))
@@ -85,7 +82,14 @@ function openClip(
   })
 }
 
-export function createDeviceAudioPlayer(): AudioPlayer {
+/** One native player per clip, so that the next one loads while one plays. */
+export function createDeviceAudioPlayer({
+  createAudioPlayer,
+  setAudioModeAsync,
+}: Pick<
+  typeof ExpoAudio,
+  'createAudioPlayer' | 'setAudioModeAsync'
+>): AudioPlayer {
   let isModeSet = false
   return {
     async loadClip(audioUrl, options) {
@@ -97,7 +101,7 @@ export function createDeviceAudioPlayer(): AudioPlayer {
         isModeSet = true
       }
       if (options.signal.aborted) throw new Error('Audio load was aborted')
-      return openClip(audioUrl, options)
+      return openClip(createAudioPlayer(audioUrl), options)
     },
   }
 }

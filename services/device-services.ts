@@ -1,3 +1,4 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
 import { getStringAsync } from 'expo-clipboard'
 import { randomUUID } from 'expo-crypto'
 import { openURL } from 'expo-linking'
@@ -25,7 +26,10 @@ export function createDeviceServices(options: {
       history: openStore('history'),
     },
     api: createApiClient({ baseUrl: options.apiUrl }),
-    audioPlayer: createDeviceAudioPlayer(),
+    audioPlayer: createDeviceAudioPlayer({
+      createAudioPlayer,
+      setAudioModeAsync,
+    }),
     billing: createStoreBilling(),
     dictionaryFiles: deviceDictionaryFiles,
     userFiles: deviceUserFiles,
