@@ -44,7 +44,7 @@ function getMatchCost({
   extraTermCount,
 }: GlossMatch): number {
   // The offset keeps a late gloss of a very common word from winning.
-  return (wordIndex + 500) * (glossIndex + 1) * (extraTermCount + 1)
+  return (wordIndex + 1000) * (glossIndex + 1) ** 1.5 * (extraTermCount + 1)
 }
 
 /** Orders exact matches before partial ones, and each group by cost. */

@@ -45,8 +45,9 @@ function selectCharacterWordIndex(
 ): number {
   const wordIndexes = getWordIndexes(dictionary, headwordValue)
   const readings = wordIndexes.map((index) => getWordPinyin(dictionary, index))
-  if (readings.includes(syllable))
+  if (readings.includes(syllable)) {
     return wordIndexes[readings.indexOf(syllable)]
+  }
   // The word may have neutralized the character's tone.
   const tonelessIndex = readings.findIndex(
     (reading) => reading.slice(0, -1) === syllable.slice(0, -1),

@@ -94,8 +94,9 @@ function hasAcceptedSpan(
             wordStart,
             wordEnd,
           ) >= 0
-        )
+        ) {
           return true
+        }
         classes = words.classes[wordIndex]
       }
     }
@@ -135,8 +136,9 @@ export function resolveHomograph(
   const { starts, items } = dictionary.rules
   const end = starts[homographIndex + 1]
   for (let index = starts[homographIndex]; index < end; index++) {
-    if (isRuleSatisfied(dictionary, index, spans, spanIndex))
+    if (isRuleSatisfied(dictionary, index, spans, spanIndex)) {
       return items[index]
+    }
   }
   return getDefaultWordIndex(dictionary, value)
 }

@@ -65,8 +65,9 @@ function searchInflectedTerm(
     const baseForm = term.replace(pattern, ending)
     if (baseForm === term || baseForm.length < MIN_PREFIX_LENGTH) continue
     const { exact } = searchTerm(dictionary, baseForm)
-    if (exact.length > 0)
+    if (exact.length > 0) {
       return { exact: [], partial: exact.concat(matches.partial) }
+    }
   }
   return matches
 }

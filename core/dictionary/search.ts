@@ -34,12 +34,14 @@ function searchLatin(
   }
   const english = searchEnglish(dictionary, query)
   const { hskNew, hskOld } = dictionary.words
+  const isHskWord = (wordIndex: number): boolean =>
+    hskNew[wordIndex] > 0 || hskOld[wordIndex] > 0
   const promotedEnglish = english.exact
     .slice(0, PROMOTED_ENGLISH_COUNT)
-    .filter((wordIndex) => hskNew[wordIndex] > 0 || hskOld[wordIndex] > 0)
+    .filter(isHskWord)
   const isEnglishQuery = pinyin.exact.length === 0 && promotedEnglish.length > 0
   return [
-    pinyin.exact.slice(0, 1),
+    pinyin.exact.slice(0, 1).filter(isHskWord),
     promotedEnglish,
     pinyin.exact,
     english.exact,

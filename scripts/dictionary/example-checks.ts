@@ -67,11 +67,13 @@ function parseExample(
   const [wordField, zh = '', en = '', overrideField = ''] = fields
   const reportCause = (cause: string): void => reportFault(location, cause)
 
-  if (!/[。！？][”’]?$/.test(zh))
+  if (!/[。！？][”’]?$/.test(zh)) {
     reportCause('the sentence has no end punctuation')
+  }
   if (en === '') reportCause('the translation is missing')
-  else if (!/[.!?]["”'’)]*$/.test(en))
+  else if (!/[.!?]["”'’)]*$/.test(en)) {
     reportCause('the translation has no end punctuation')
+  }
 
   const tokens = segmentExample(dictionary, zh, overrideField, reportCause)
   return {

@@ -111,8 +111,9 @@ export function segmentExample(
   const tokens: Token[] = []
   let offset = 0
   for (const token of pinnedTokens) {
-    if (token.startOffset < offset)
+    if (token.startOffset < offset) {
       reportCause(`overrides "${overrideField}" overlap`)
+    }
     tokens.push(...segmentGap(offset, token.startOffset), token)
     offset = token.endOffset
   }

@@ -45,8 +45,9 @@ function readSimplifiedVocabulary(tableName: string): Replacements {
   const vocabulary: Replacements = new Map()
   for (const [key, value] of readOpenCcTables(tableName)) {
     vocabulary.set(convertFromOpenCc(key), value)
-    for (const [spelling] of spellingsByKey.get(key) ?? [])
+    for (const [spelling] of spellingsByKey.get(key) ?? []) {
       vocabulary.set(spelling, value)
+    }
   }
   return vocabulary
 }
@@ -86,8 +87,9 @@ function findCompounds(
         // A name contains a common noun only by chance.
         (isProperNoun(part.entries[0]) || !isProperNoun(word.entries[0])),
     )
-    if (hasRegionalPart)
+    if (hasRegionalPart) {
       compounds.set(word.simplified, parts.map(convertPart).join(''))
+    }
   }
   return compounds
 }

@@ -19,8 +19,9 @@ export function applySenseOrder(
       const definition =
         defs.find((text) => text === prefix) ??
         defs.find((text) => text.startsWith(prefix))
-      if (!definition)
+      if (!definition) {
         reportFault(location, `no definition starts with "${prefix}"`)
+      }
       return definition ?? []
     })
     const getPosition = (definition: string): number =>

@@ -18,8 +18,9 @@ export function buildWordTables(
     .sort((left, right) => left.id - right.id)
   const entryIndexes = new Uint32Array(words.length)
   entries.forEach(({ id, wordIndex }, entryIndex) => {
-    if (id === words[wordIndex].entries[0].id)
+    if (id === words[wordIndex].entries[0].id) {
       entryIndexes[wordIndex] = entryIndex
+    }
   })
   return {
     words: {
