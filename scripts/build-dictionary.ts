@@ -52,8 +52,10 @@ const bytes = compileDictionary(version, (location, cause) => {
 
 if (faults.length > 0) {
   console.error(`${faults.join('\n')}\nFaults in data/: ${faults.length}`)
+  process.exitCode = 1
+} else {
+  writeDictionary(bytes, version)
+  console.log(
+    `Built ${DICTIONARY_PATH}: version ${version}, ${bytes.length} bytes`,
+  )
 }
-writeDictionary(bytes, version)
-console.log(
-  `Built ${DICTIONARY_PATH}: version ${version}, ${bytes.length} bytes`,
-)

@@ -9,16 +9,14 @@ import {
   readDataLines,
 } from '@/scripts/dictionary/source-files'
 
-/** The words of the files that have an entry. */
+/** For each line that has an entry, the reading with the most examples. */
 function readWords(filePaths) {
   return filePaths.flatMap(readDataLines).flatMap(({ fields }) => {
     const { headword, pinyin } = parseWordField(fields[0])
-    const words = getWords(dictionary, headword)
-    return (
-      words.find(
-        (word) => pinyin === '' || word.pinyin.toLowerCase() === pinyin,
-      ) ?? []
-    )
+    return getWords(dictionary, headword)
+      .filter((word) => pinyin === '' || word.pinyin.toLowerCase() === pinyin)
+      .sort((left, right) => right.examples.length - left.examples.length)
+      .slice(0, 1)
   })
 }
 

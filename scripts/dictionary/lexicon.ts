@@ -53,10 +53,12 @@ export function buildLexicon(
   reportFault: ReportFault,
 ): Lexicon {
   const characters = readUnihanCharacters()
-  const cedictEntries = parseCedict(
-    `${readCedictText()}\n${readFileSync('data/extra-entries.txt', 'utf8')}`,
+  const cedictEntries = parseCedict(readCedictText())
+  const extraEntries = parseCedict(
+    readFileSync('data/extra-entries.txt', 'utf8'),
   )
   const entries = cedictEntries.concat(
+    extraEntries,
     createUnihanEntries(characters, cedictEntries),
   )
   assertUniqueIds(entries)
@@ -68,9 +70,13 @@ export function buildLexicon(
     listed: defaultReadings,
     customary: new Map(characters.map((item) => [item.character, item.pinyin])),
   }
-  // A level without Pinyin needs the default reading, and levels then refine it.
-  sortHomographs(headwords, readings)
-  assignNewLevels(headwords, reportFault)
+  // An HSK line without Pinyin means the default among the published readings.
+  const publishedHeadwords = groupBy(
+    words.filter((word) => !extraEntries.includes(word.entries[0])),
+    (word) => word.simplified,
+  )
+  sortHomographs(publishedHeadwords, readings)
+  assignNewLevels(publishedHeadwords, reportFault)
   sortHomographs(headwords, readings)
   assignOldLevels(headwords)
   assignErhuaLevels(words, headwords)
