@@ -1,0 +1,48 @@
+import { validateRequest } from '@/extension/background/request-schemas'
+
+const frameLookup = {
+  type: 'frameLookup',
+  lookupId: 1,
+  query: { gesture: 'tap', text: '学', startOffset: 0, endOffset: 1 },
+  contextSentence: null,
+  linkUrl: 'https://example.com/',
+  position: null,
+}
+
+it('accepts a valid call', () => {
+  const request = { method: 'relayMessage', args: [frameLookup] }
+  expect(validateRequest(request, { isPremium: false })).toEqual(request)
+})
+
+it.each([
+  ['an inherited property as the method', 'constructor', []],
+  ['an argument of the wrong type', 'unsaveWord', ['1']],
+  ['an oversized text', 'annotateTexts', [['学'.repeat(2_001)]]],
+  [
+    'a setting that the extension has no control for',
+    'updateSettings',
+    [{ autoSave: false }],
+  ],
+  ['a setting outside its range', 'updateSettings', [{ ttsSpeed: 9 }]],
+  ['an unknown script', 'injectScript', ['backgroundScript']],
+  ['a path in place of a language', 'getStrings', ['../config']],
+  [
+    'a link that runs a script',
+    'relayMessage',
+    [{ ...frameLookup, linkUrl: 'javascript:alert(1)' }],
+  ],
+])('rejects %s', (_, method, args) => {
+  expect(() => validateRequest({ method, args }, { isPremium: true })).toThrow()
+})
+
+it.each([
+  'translateWord',
+  'buildPrestudy',
+  'saveEntries',
+  'synthesizeSpeech',
+  'downloadAudio',
+])('refuses %s for a free learner', (method) => {
+  expect(() =>
+    validateRequest({ method, args: [] }, { isPremium: false }),
+  ).toThrow('requires Premium')
+})

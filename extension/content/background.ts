@@ -1,0 +1,3 @@
+import { createBackgroundClient } from '../protocol/background-client'
+
+export const background = createBackgroundClient()
