@@ -22,6 +22,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: BUNDLE_IDENTIFIER,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
     infoPlist: {
@@ -34,10 +35,24 @@ const config: ExpoConfig = {
       },
     },
     config: { usesNonExemptEncryption: false },
+    // `pod install` adds the libraries' reasons for the APIs that they call.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+    },
   },
   android: {
     package: BUNDLE_IDENTIFIER,
     allowBackup: false,
+    // The template and libraries request these for features that we do not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon.png',
@@ -47,6 +62,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-localization',
+    '@bacons/apple-targets',
+    './scripts/prebuild/with-extension-pods.ts',
     [
       'expo-splash-screen',
       {
