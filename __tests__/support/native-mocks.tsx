@@ -16,6 +16,13 @@ jest.mock('react-native-reanimated/mock', () => {
   }
 })
 
+// Metro bundles the source, whose callbacks Babel turns into worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual(
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  ),
+)
+
 jest.mock('react-native-nitro-modules', () => ({}))
 
 jest.mock('react-native-safe-area-context', () => ({

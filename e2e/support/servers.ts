@@ -1,7 +1,10 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
+import { mkdtempSync } from 'node:fs'
 import { createServer, type RequestListener } from 'node:http'
 import type { AddressInfo } from 'node:net'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
 import { createInterface } from 'node:readline'
 
 import sirv from 'sirv'
@@ -26,6 +29,7 @@ export function startPreviewServer() {
 
 /** Starts the server's dev entry on a free port, with an empty database. */
 export async function startApiServer(environment: Record<string, string> = {}) {
+  const dataDirectory = mkdtempSync(path.join(tmpdir(), 'diandu-server-'))
   const child = spawn('npm', ['run', 'start:dev', '--prefix', 'server'], {
     stdio: ['ignore', 'pipe', 'ignore'],
     detached: true,
@@ -33,7 +37,7 @@ export async function startApiServer(environment: Record<string, string> = {}) {
       ...process.env,
       HOST: '127.0.0.1',
       PORT: '0',
-      DATABASE_PATH: ':memory:',
+      DATABASE_PATH: path.join(dataDirectory, 'test.sqlite'),
       ...environment,
     },
   })
