@@ -38,6 +38,7 @@ const inputFieldTheme = createStyle({
   paddingRight: 12,
   fontFamily: FONT_FAMILIES.regular,
   fontSize: TEXT_SIZES.body.fontSize,
+  outlineStyle: 'solid',
   outlineWidth: 0,
 })
 

@@ -114,13 +114,13 @@ export function BackHeader({
         label={t('common.back')}
         onPress={onBack}
       />
-      <View className='flex-1 flex-row items-baseline gap-3 pr-2'>
+      <View className='flex-1 flex-row flex-wrap items-baseline gap-x-3 py-1 pr-2'>
         <Text
           role='heading'
           size='header'
           font='semibold'
-          numberOfLines={2}
-          className='shrink'>
+          numberOfLines={detail ? 1 : 2}
+          className='max-w-full'>
           {title}
         </Text>
         {detail ? (
