@@ -1,6 +1,5 @@
 // The layout of the dictionary file, shared by its reader and its build.
 // docs/dictionary.md describes each section.
-import type { Token } from './types'
 
 export const DICTIONARY_FORMAT_VERSION = 1
 
@@ -31,12 +30,16 @@ const TABLE_LAYOUTS = {
   headwords: TRIE,
   homographs: LIST_TABLE,
   words: {
-    entryIndexes: Uint32Array,
     hskNew: Uint8Array,
     hskOld: Uint8Array,
     classes: Uint16Array,
   },
-  entries: { ids: Float64Array, wordIndexes: Uint32Array },
+  // Each word's first entry has the word's index, and the others follow.
+  entries: {
+    ids: Float64Array,
+    wordIndexes: Uint32Array,
+    idOrder: Uint32Array,
+  },
   syllableNames: { text: Uint8Array },
   wordSyllables: { starts: Uint32Array, items: Uint16Array },
   wordRecords: TEXT_TABLE,
@@ -93,7 +96,7 @@ export type Dictionary = DictionaryTables & {
   /** Numbered syllables, by syllable id. */
   syllables: string[]
   /** A cache by word index, for the most common words only. */
-  tokenTemplates: (Token | null)[]
+  pinyinCache: (string | null)[]
 }
 
 type SectionDescriptor = {

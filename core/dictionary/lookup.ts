@@ -1,6 +1,6 @@
 import type { Dictionary } from './format'
 import { normalizeText } from './normalize-text'
-import { findSortedIndex } from './tables'
+import { findPartitionIndex } from './tables'
 import { findValue } from './trie'
 import type { DictEntry, DictWord } from './types'
 import { getWordIndexes, readEntries, readWord } from './words'
@@ -45,8 +45,12 @@ export function findWordById(
   dictionary: Dictionary,
   entryId: number,
 ): DictWord | null {
-  const { ids, wordIndexes } = dictionary.entries
-  const entryIndex = findSortedIndex(ids, entryId, 0, ids.length)
+  const { ids, wordIndexes, idOrder } = dictionary.entries
+  const position = findPartitionIndex(
+    ids.length,
+    (index) => ids[idOrder[index]] < entryId,
+  )
+  const entryIndex = idOrder[position]
   return ids[entryIndex] === entryId
     ? readWord(dictionary, wordIndexes[entryIndex])
     : null

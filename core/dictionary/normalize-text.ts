@@ -9,6 +9,10 @@ const INVISIBLE_CHARACTER =
 const LOOKALIKE_CHARACTER =
   /[\u2e80-\u2fdf\uf900-\ufaff\uff10-\uff19\uff21-\uff3a\uff41-\uff5a]/g
 
+const IRREGULAR_CHARACTER = new RegExp(
+  `${LOOKALIKE_CHARACTER.source}|${INVISIBLE_CHARACTER.source}`,
+)
+
 export type NormalizedText = {
   text: string
   /** The source offset of each code unit, or null when none has moved. */
@@ -25,6 +29,9 @@ export function normalizeText(
   dictionary: Dictionary,
   source: string,
 ): NormalizedText {
+  if (!IRREGULAR_CHARACTER.test(source)) {
+    return { text: source, sourceOffsets: null }
+  }
   // Each look-alike and its replacement are one code unit long.
   const plainText = source.replace(LOOKALIKE_CHARACTER, (character) =>
     applyReplacements(dictionary.lookalikes, character),

@@ -14,7 +14,7 @@ import {
 import { decodeText } from './tables'
 
 /** Covers nearly all running text, and holds under 2 MB when full. */
-const TOKEN_CACHE_SIZE = 16_000
+const PINYIN_CACHE_SIZE = 32_000
 
 function assertEqual(name: string, actual: number, expected: number): void {
   if (actual !== expected) {
@@ -99,7 +99,7 @@ function validateRowCounts(tables: DictionaryTables): void {
       tables.wordRecords.starts.length - 1,
       tables.pinyinIndex.wordIndexes.length,
     ],
-    entry: [entries.ids.length, entries.wordIndexes.length],
+    entry: Object.values(entries).map((section) => section.length),
     homograph: [tables.homographs.starts.length - 1, rules.starts.length - 1],
     rule: [rules.items.length, conditions.starts.length - 1],
     condition: [
@@ -134,8 +134,8 @@ export function openDictionary(bytes: Uint8Array): Dictionary {
   return {
     ...tables,
     version: header[HEADER_FIELDS.version],
-    wordCount: tables.words.entryIndexes.length,
+    wordCount: tables.words.classes.length,
     syllables: decodeText(tables.syllableNames.text).split(' '),
-    tokenTemplates: new Array(TOKEN_CACHE_SIZE).fill(null),
+    pinyinCache: new Array(PINYIN_CACHE_SIZE).fill(null),
   }
 }

@@ -82,7 +82,7 @@ function hasAcceptedSpan(
   for (let distance = first; distance !== last + step; distance += step) {
     const index = spanIndex + distance
     let classes = WORD_CLASSES.boundary
-    if (index >= 0 && index < spans.values.length) {
+    if (index >= 0 && index < spans.spanCount) {
       if (spans.values[index] === UNMATCHED) {
         classes = getUnmatchedClasses(spans, index, distance)
       } else {

@@ -54,23 +54,27 @@ export function findRegionalWords(
   const words: RegionalWord[] = []
   let clauseEnd = 0
   let wordEnd = 0
-  candidates.values.forEach((value, candidateIndex) => {
-    const offset = candidates.offsets[candidateIndex]
-    if (value === UNMATCHED || offset < clauseEnd) return
+  for (let index = 0; index < candidates.spanCount; index++) {
+    const offset = candidates.offsets[index]
+    if (candidates.values[index] === UNMATCHED || offset < clauseEnd) {
+      continue
+    }
     const clauseStart = findClauseStart(text, offset)
     clauseEnd = findClauseEnd(text, offset)
     const spans = matchKeys(
       dictionary.headwords,
       text.slice(clauseStart, clauseEnd),
     )
-    const boundaries = spans.offsets.map((boundary) => clauseStart + boundary)
-    for (let index = 0; index < boundaries.length; index++) {
-      if (boundaries[index] < wordEnd) continue
-      const word = findLongestWord(vocabulary, text, boundaries, index)
+    const boundaries = spans.offsets
+      .slice(0, spans.spanCount + 1)
+      .map((boundary) => clauseStart + boundary)
+    for (let startIndex = 0; startIndex < spans.spanCount; startIndex++) {
+      if (boundaries[startIndex] < wordEnd) continue
+      const word = findLongestWord(vocabulary, text, boundaries, startIndex)
       if (word === null) continue
       words.push(word)
       wordEnd = word.endOffset
     }
-  })
+  }
   return words
 }

@@ -12,9 +12,9 @@ export function getReplacement(map: ReplacementMap, value: number): string {
 
 /** Replaces the keys of `map` in `text`, by forward maximum matching. */
 export function applyReplacements(map: ReplacementMap, text: string): string {
-  const { offsets, values } = matchKeys(map, text)
+  const { offsets, values, spanCount } = matchKeys(map, text)
   let output = ''
-  for (let index = 0; index < values.length; index++) {
+  for (let index = 0; index < spanCount; index++) {
     output +=
       values[index] === UNMATCHED
         ? text.slice(offsets[index], offsets[index + 1])

@@ -4,29 +4,13 @@ import { normalizeText, restoreOffsets } from './normalize-text'
 import { resolveHomograph } from './readings'
 import { matchKeys, UNMATCHED } from './trie'
 import type { Token } from './types'
-import { getWordId, getWordPinyin } from './words'
+import { getWordPinyin } from './words'
 
-const EMPTY_TOKEN: Token = {
-  startOffset: 0,
-  endOffset: 0,
-  entryId: null,
-  pinyin: '',
-  hskNew: null,
-  hskOld: null,
-}
-
-function loadTokenTemplate(dictionary: Dictionary, wordIndex: number): Token {
-  const { words, tokenTemplates } = dictionary
-  const template = {
-    startOffset: 0,
-    endOffset: 0,
-    entryId: getWordId(dictionary, wordIndex),
-    pinyin: getWordPinyin(dictionary, wordIndex),
-    hskNew: words.hskNew[wordIndex] || null,
-    hskOld: words.hskOld[wordIndex] || null,
-  }
-  if (wordIndex < tokenTemplates.length) tokenTemplates[wordIndex] = template
-  return template
+function loadPinyin(dictionary: Dictionary, wordIndex: number): string {
+  const { pinyinCache } = dictionary
+  const pinyin = getWordPinyin(dictionary, wordIndex)
+  if (wordIndex < pinyinCache.length) pinyinCache[wordIndex] = pinyin
+  return pinyin
 }
 
 export function createToken(
@@ -35,10 +19,15 @@ export function createToken(
   startOffset: number,
   endOffset: number,
 ): Token {
-  const { entryId, pinyin, hskNew, hskOld } =
-    dictionary.tokenTemplates[wordIndex] ??
-    loadTokenTemplate(dictionary, wordIndex)
-  return { startOffset, endOffset, entryId, pinyin, hskNew, hskOld }
+  const { entries, words, pinyinCache } = dictionary
+  return {
+    startOffset,
+    endOffset,
+    entryId: entries.ids[wordIndex],
+    pinyin: pinyinCache[wordIndex] ?? loadPinyin(dictionary, wordIndex),
+    hskNew: words.hskNew[wordIndex] || null,
+    hskOld: words.hskOld[wordIndex] || null,
+  }
 }
 
 /** Each Han character that has no entry is a token of its own. */
@@ -52,7 +41,14 @@ function appendUnknownTokens(
     const codePoint = text.codePointAt(startOffset) ?? 0
     if (!isHanCodePoint(codePoint)) continue
     const endOffset = startOffset + (codePoint > 0xffff ? 2 : 1)
-    tokens.push({ ...EMPTY_TOKEN, startOffset, endOffset })
+    tokens.push({
+      startOffset,
+      endOffset,
+      entryId: null,
+      pinyin: '',
+      hskNew: null,
+      hskOld: null,
+    })
   }
 }
 
@@ -60,10 +56,10 @@ function appendUnknownTokens(
 export function segmentText(dictionary: Dictionary, text: string): Token[] {
   const normalized = normalizeText(dictionary, text)
   const spans = matchKeys(dictionary.headwords, normalized.text)
-  const { offsets, values } = spans
+  const { offsets, values, spanCount } = spans
   const { wordCount } = dictionary
   const tokens: Token[] = []
-  for (let index = 0; index < values.length; index++) {
+  for (let index = 0; index < spanCount; index++) {
     const value = values[index]
     const start = offsets[index]
     const end = offsets[index + 1]

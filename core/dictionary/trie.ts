@@ -11,7 +11,13 @@ import { findSortedIndex } from './tables'
 export const UNMATCHED = -1
 
 /** Span `index` is `text` from `offsets[index]` up to `offsets[index + 1]`. */
-export type Spans = { text: string; offsets: number[]; values: number[] }
+export type Spans = {
+  text: string
+  offsets: number[]
+  values: number[]
+  /** The arrays are allocated once, so they are longer than this. */
+  spanCount: number
+}
 
 /**
  * A label is a code unit times this odd number, modulo 2^16. That spreads a
@@ -114,9 +120,7 @@ export function matchKeys(trie: Trie, text: string): Spans {
     values[spanCount++] = UNMATCHED
     offsets[spanCount] = length
   }
-  offsets.length = spanCount + 1
-  values.length = spanCount
-  return { text, offsets, values }
+  return { text, offsets, values, spanCount }
 }
 
 /** The values of the keys that start with `prefix` and are longer than it. */

@@ -35,10 +35,6 @@ export function getDefaultWordIndex(
   return items[starts[homographIndex]]
 }
 
-export function getWordId(dictionary: Dictionary, wordIndex: number): number {
-  return dictionary.entries.ids[dictionary.words.entryIndexes[wordIndex]]
-}
-
 /** Numbered and in lower case. Decodes no text. */
 export function getWordPinyin(
   dictionary: Dictionary,
@@ -60,7 +56,7 @@ export function readWordRecord(
   wordIndex: number,
 ): WordRecord {
   return decodeWordRecord(getText(dictionary.wordRecords, wordIndex), {
-    id: getWordId(dictionary, wordIndex),
+    id: dictionary.entries.ids[wordIndex],
     pinyin: getWordPinyin(dictionary, wordIndex),
   })
 }

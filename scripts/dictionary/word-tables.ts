@@ -11,20 +11,14 @@ import type { Word } from './words'
 export function buildWordTables(
   words: Word[],
 ): Pick<DictionaryTables, 'words' | 'entries'> {
-  const entries = words
-    .flatMap((word, wordIndex) =>
-      word.entries.map(({ id }) => ({ id, wordIndex })),
-    )
-    .sort((left, right) => left.id - right.id)
-  const entryIndexes = new Uint32Array(words.length)
-  entries.forEach(({ id, wordIndex }, entryIndex) => {
-    if (id === words[wordIndex].entries[0].id) {
-      entryIndexes[wordIndex] = entryIndex
-    }
-  })
+  const entryLists = words.map((word, wordIndex) =>
+    word.entries.map(({ id }) => ({ id, wordIndex })),
+  )
+  const entries = entryLists
+    .map((list) => list[0])
+    .concat(entryLists.flatMap((list) => list.slice(1)))
   return {
     words: {
-      entryIndexes,
       hskNew: Uint8Array.from(words, (word) => word.hskNew ?? 0),
       hskOld: Uint8Array.from(words, (word) => word.hskOld ?? 0),
       classes: Uint16Array.from(words, getWordClasses),
@@ -32,6 +26,9 @@ export function buildWordTables(
     entries: {
       ids: Float64Array.from(entries, (entry) => entry.id),
       wordIndexes: Uint32Array.from(entries, (entry) => entry.wordIndex),
+      idOrder: Uint32Array.from(entries.keys()).sort(
+        (left, right) => entries[left].id - entries[right].id,
+      ),
     },
   }
 }
