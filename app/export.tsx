@@ -43,7 +43,7 @@ export default function ExportScreen(): ReactElement {
           <CardPreview card={options.previewCard} settings={settings} />
         </ScreenScrollView>
       </WordListGate>
-      <View className='px-4 py-2'>
+      <View className='border-t border-border px-4 pb-2 pt-3'>
         <Button
           icon='share-outline'
           label={t('export.action', { count: options.words.length })}

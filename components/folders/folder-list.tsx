@@ -21,8 +21,8 @@ import type { FolderEdit } from './folder-editor'
 import { FolderIcon } from './folder-picker-sheet'
 import { FolderRow } from './folder-row'
 
-/** Above the platforms' scroll threshold, so that a scroll wins over the drag. */
-const DRAG_ACTIVATION_DISTANCE = 16
+/** Just above the scroll thresholds (iOS 10, Android 8), so that scrolling works. */
+const DRAG_ACTIVATION_DISTANCE = 12
 
 const styles = StyleSheet.create({
   container: { flex: 1 },

@@ -59,7 +59,9 @@ export function SavedWordRow({
 
   // FlashList reuses a row for another word, which must not inherit the swipe.
   useLayoutEffect(() => swipeable.current?.reset(), [word.entryId])
-  useEffect(() => (isSwiped ? swipeable.current?.close : undefined), [isSwiped])
+  useEffect(() => {
+    if (!isSwiped) swipeable.current?.close()
+  }, [isSwiped])
 
   return (
     <Swipeable

@@ -8,10 +8,10 @@ import { expect, test } from '../support/app-fixture'
 import { SITE_URL } from '../support/sample-site'
 import {
   chooseBackupFile,
+  dragFolderRow,
   getWordRow,
   pressAndHold,
   readSharedFile,
-  startDrag,
   submitNewFolder,
   swipeWordRow,
 } from '../support/words-driver'
@@ -140,7 +140,7 @@ test('keeps a dragged folder in its new position after a restart', async ({
     records: buildFolderRecords(['News', 'Work', 'Food']),
   })
   const rows = app.getButton(/^(News|Work|Food),/)
-  await startDrag(rows.first(), { offsetY: 120 })
+  await dragFolderRow(rows.first(), 130)
   await app.page.mouse.up()
   await expect(rows.last()).toContainText('News')
   await app.page.reload()

@@ -14,9 +14,9 @@ import { captureScreen } from '../support/capture-screen'
 import { SITE_URL } from '../support/sample-site'
 import {
   chooseBackupFile,
+  dragFolderRow,
   getWordRow,
   pressAndHold,
-  startDrag,
   submitNewFolder,
   swipeWordRow,
 } from '../support/words-driver'
@@ -59,7 +59,7 @@ test('Words tab', async ({ app }) => {
   await captureScreen(app, 'words-delete-folder')
   await app.getButton('Cancel').click()
 
-  await startDrag(app.getButton(/^News/), { offsetY: 75 })
+  await dragFolderRow(app.getButton(/^News/), 85)
   await captureScreen(app, 'words-dragging')
 })
 

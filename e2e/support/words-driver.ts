@@ -12,22 +12,39 @@ export function pressAndHold(element: Locator) {
   return element.click({ delay: 700 })
 }
 
-/** Presses the trailing end of `row` and moves by the offset, without releasing. */
-export async function startDrag(row: Locator, { offsetX = 0, offsetY = 0 }) {
-  const { mouse } = row.page()
-  await row.hover()
+async function getTrailingPoint(row: Locator) {
+  await row.click({ trial: true })
   const { x, y, width, height } = (await row.boundingBox())!
-  const [startX, startY] = [x + width - 24, y + height / 2]
-  await mouse.move(startX, startY)
+  return { x: x + width - 24, y: y + height / 2 }
+}
+
+/** Leaves the mouse button down. A touch would start the browser's own scroll. */
+export async function dragFolderRow(row: Locator, offsetY: number) {
+  const { mouse } = row.page()
+  const { x, y } = await getTrailingPoint(row)
+  await mouse.move(x, y)
   await mouse.down()
-  await mouse.move(startX + offsetX, startY + offsetY, { steps: 25 })
+  await expect(row.locator('..')).not.toHaveCSS('box-shadow', 'none')
+  await mouse.move(x, y + offsetY, { steps: 20 })
+}
+
+/** Sends touches, because the browser ends a mouse drag with a click. */
+async function swipeLeft(row: Locator) {
+  const { x, y } = await getTrailingPoint(row)
+  const session = await row.page().context().newCDPSession(row.page())
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints })
+  await sendTouch('touchStart', [{ x, y }])
+  for (let offsetX = 10; offsetX <= 150; offsetX += 10) {
+    await sendTouch('touchMove', [{ x: x - offsetX, y }])
+  }
+  await sendTouch('touchEnd', [])
 }
 
 /** Returns the Delete button that the swipe reveals. */
 export async function swipeWordRow(app: AppDriver, headword: string) {
   const row = getWordRow(app, headword)
-  await startDrag(row, { offsetX: -150 })
-  await app.page.mouse.up()
+  await swipeLeft(row)
   await expect.poll(async () => (await row.boundingBox())!.x).toBeLessThan(-70)
   const deleteLabel = app.page.getByText('Delete', { exact: true })
   return app.page

@@ -25,6 +25,7 @@ type WordActions = {
   unmarkKnown: (word: KnownWord) => void
 }
 
+/** A change closes `popup`, which could be showing the word's previous status. */
 export function useWordActions(popup: PopupSession): WordActions {
   const { t } = useTranslation()
   const dictionary = useDictionary()
@@ -48,6 +49,7 @@ export function useWordActions(popup: PopupSession): WordActions {
     },
 
     moveWord(word, folder) {
+      popup.close()
       const message = t('words.moved', {
         headword: getHeadword(word, settings),
         name: getFolderName(folder, t),
@@ -58,6 +60,7 @@ export function useWordActions(popup: PopupSession): WordActions {
     },
 
     deleteWord(word) {
+      popup.close()
       const message = t('words.deleted', {
         headword: getHeadword(word, settings),
       })
@@ -70,6 +73,7 @@ export function useWordActions(popup: PopupSession): WordActions {
     },
 
     unmarkKnown(word) {
+      popup.close()
       const message = t('knownWords.unmarked', {
         headword: getHeadword(word, settings),
       })

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 
+import { browserActions } from '@/controllers/stores/browser.store'
 import { ALL_FOLDER_ID } from '@/core/saved-words/folders'
 
 export function openFolderScreen(folderId: string): void {
@@ -16,4 +17,9 @@ export function openExportScreen(folderId = ALL_FOLDER_ID): void {
 
 export function openBrowserTab(): void {
   router.navigate('/')
+}
+
+export function openSourcePage(url: string): void {
+  browserActions.openPage({ kind: 'web', url })
+  openBrowserTab()
 }

@@ -1,7 +1,11 @@
 import { parse } from 'csv-parse/sync'
 import * as fc from 'fast-check'
 
-import { EXPORT_FIELDS, formatAnkiExport } from '@/core/saved-words/anki-export'
+import {
+  createExportFileName,
+  EXPORT_FIELDS,
+  formatAnkiExport,
+} from '@/core/saved-words/anki-export'
 
 const CARD = {
   headword: '学习',
@@ -147,4 +151,13 @@ describe('an independent TSV parser', () => {
 
     fc.assert(property, RUN_OPTIONS)
   })
+})
+
+it.each([
+  ['Food and cooking', 'Diandu-Food-and-cooking.tsv'],
+  ['三体', 'Diandu-三体.tsv'],
+  ['../HSK 4/5: 100%?', 'Diandu-HSK-4-5-100.tsv'],
+  ['❤️', 'Diandu.tsv'],
+])('names the export of the folder %s %s', (folderName, fileName) => {
+  expect(createExportFileName(folderName)).toBe(fileName)
 })

@@ -12,14 +12,17 @@ import { IconButton } from '@/components/ui/icon-button'
 import { BackHeader, Screen } from '@/components/ui/screen'
 import { SavedWordList } from '@/components/words/saved-word-list'
 import { WordListGate } from '@/components/words/word-list-status'
-import { openInBrowser } from '@/hooks/browser/open-in-browser'
 import { useReader } from '@/hooks/reader/use-reader'
 import { useSettings } from '@/hooks/use-settings'
 import { useFolder } from '@/hooks/words/use-folder'
 import { useFolderActions } from '@/hooks/words/use-folder-actions'
 import { useWordActions } from '@/hooks/words/use-word-actions'
 import { useWordList } from '@/hooks/words/use-word-list'
-import { openBrowserTab, openExportScreen } from '@/hooks/words/word-routes'
+import {
+  openBrowserTab,
+  openExportScreen,
+  openSourcePage,
+} from '@/hooks/words/word-routes'
 import { getFolderName } from '@/i18n/folder-names'
 import { leaveScreen } from '@/utils/navigation.helpers'
 
@@ -66,10 +69,7 @@ export default function FolderScreen(): ReactElement {
         />
       </WordListGate>
 
-      <WordPopup
-        popup={popup}
-        onOpenUrl={(url) => openInBrowser({ kind: 'web', url })}
-      />
+      <WordPopup popup={popup} onOpenUrl={openSourcePage} />
       {folderEdit && (
         <FolderEditor
           edit={folderEdit}

@@ -5,12 +5,11 @@ import { WordPopup } from '@/components/popup/word-popup'
 import { BackHeader, Screen } from '@/components/ui/screen'
 import { KnownWordList } from '@/components/words/known-word-list'
 import { WordListGate } from '@/components/words/word-list-status'
-import { openInBrowser } from '@/hooks/browser/open-in-browser'
 import { useReader } from '@/hooks/reader/use-reader'
 import { useSettings } from '@/hooks/use-settings'
 import { useWordActions } from '@/hooks/words/use-word-actions'
 import { useWordList } from '@/hooks/words/use-word-list'
-import { openBrowserTab } from '@/hooks/words/word-routes'
+import { openBrowserTab, openSourcePage } from '@/hooks/words/word-routes'
 import { leaveScreen } from '@/utils/navigation.helpers'
 
 export default function KnownWordsScreen(): ReactElement {
@@ -37,10 +36,7 @@ export default function KnownWordsScreen(): ReactElement {
           onStartReading={openBrowserTab}
         />
       </WordListGate>
-      <WordPopup
-        popup={popup}
-        onOpenUrl={(url) => openInBrowser({ kind: 'web', url })}
-      />
+      <WordPopup popup={popup} onOpenUrl={openSourcePage} />
     </Screen>
   )
 }
