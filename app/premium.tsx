@@ -33,24 +33,25 @@ export default function PremiumScreen(): ReactElement {
   // The next visit starts without this visit's error message.
   useEffect(() => purchaseSession.dismissFailure, [purchaseSession])
 
-  return (
-    <PremiumLayout isPinnedToEnd={state.attempt !== null} onClose={leaveScreen}>
-      <PremiumOverview isActive={isActive} sampleWords={sampleWords} />
-      {isActive ? (
-        <View className='gap-3'>
-          {orderId !== null && (
-            <OrderCard orderId={orderId} hint={t('premium.active.orderHint')} />
-          )}
-          <Button label={t('premium.active.continue')} onPress={leaveScreen} />
-        </View>
-      ) : (
-        <PurchaseForm
-          state={state}
-          onPurchase={purchaseSession.purchasePremium}
-          onRetry={purchaseSession.retryVerification}
-          onRestore={purchaseSession.restoreOrder}
-        />
+  const footer = isActive ? (
+    <View className='gap-3'>
+      {orderId !== null && (
+        <OrderCard orderId={orderId} hint={t('premium.active.orderHint')} />
       )}
+      <Button label={t('premium.active.continue')} onPress={leaveScreen} />
+    </View>
+  ) : (
+    <PurchaseForm
+      state={state}
+      onPurchase={purchaseSession.purchasePremium}
+      onRetry={purchaseSession.retryVerification}
+      onRestore={purchaseSession.restoreOrder}
+    />
+  )
+
+  return (
+    <PremiumLayout footer={footer} onClose={leaveScreen}>
+      <PremiumOverview isActive={isActive} sampleWords={sampleWords} />
     </PremiumLayout>
   )
 }

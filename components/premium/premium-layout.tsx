@@ -1,34 +1,24 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react'
+import { type ReactElement, type ReactNode, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { IconButton } from '../ui/icon-button'
 import { Screen } from '../ui/screen'
 
 type Props = {
-  /** Keeps the end in view, where the controls and their status are. */
-  isPinnedToEnd: boolean
-  onClose: () => void
   children: ReactNode
+  /** Stays in view while `children` scroll. */
+  footer: ReactNode
+  onClose: () => void
 }
 
-export function PremiumLayout(props: Props): ReactElement {
+export function PremiumLayout({
+  children,
+  footer,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation()
-  const scrollViewRef = useRef<ScrollView>(null)
-
-  // The order ID field is last, and iOS does not scroll it above the keyboard.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollViewRef.current?.scrollToEnd(),
-    )
-    return () => subscription.remove()
-  }, [])
-
-  function handleContentSizeChange(): void {
-    if (props.isPinnedToEnd) {
-      scrollViewRef.current?.scrollToEnd({ animated: false })
-    }
-  }
+  const footerRef = useRef<ScrollView>(null)
 
   return (
     <Screen background='background'>
@@ -38,17 +28,30 @@ export function PremiumLayout(props: Props): ReactElement {
           size={28}
           color='muted'
           label={t('common.close')}
-          onPress={props.onClose}
+          onPress={onClose}
           className='rounded-full bg-background'
         />
       </View>
-      <ScrollView
-        ref={scrollViewRef}
-        keyboardShouldPersistTaps='handled'
-        onContentSizeChange={handleContentSizeChange}
-        contentContainerClassName='grow gap-5 px-5 pb-3 pt-9'>
-        {props.children}
-      </ScrollView>
+      <View className='flex-1 items-center justify-center'>
+        <View className='max-h-[860px] w-full max-w-md flex-1'>
+          <ScrollView
+            tabIndex={0}
+            style={{ flex: 1 }}
+            contentContainerClassName='grow justify-center px-5 pb-3 pt-5'>
+            {children}
+          </ScrollView>
+          {/* If the keyboard leaves too little room, the text field at the end stays visible. */}
+          <ScrollView
+            ref={footerRef}
+            style={{ flexGrow: 0 }}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps='handled'
+            onLayout={() => footerRef.current?.scrollToEnd({ animated: false })}
+            contentContainerClassName='px-5 py-3'>
+            {footer}
+          </ScrollView>
+        </View>
+      </View>
     </Screen>
   )
 }

@@ -26,7 +26,7 @@ export function PremiumOverview({
 }: Props): ReactElement {
   const { t } = useTranslation()
   return (
-    <View className='grow gap-3.5'>
+    <View className='gap-3.5'>
       <View className='items-center'>
         <View className='mb-2'>
           <Logo size={60} />
@@ -48,7 +48,7 @@ export function PremiumOverview({
           {t(isActive ? 'premium.active.message' : 'premium.tagline')}
         </Text>
       </View>
-      <View className='overflow-hidden rounded-card'>
+      <View className='overflow-hidden rounded-card border border-fill'>
         <SampleSentence words={sampleWords} />
       </View>
       <View className='gap-3'>

@@ -47,22 +47,23 @@ function AttemptStatus({
 
 function PurchaseControls({ state, onPurchase, onRetry }: Props): ReactElement {
   const { t } = useTranslation()
-  const { orderId: paidOrderId } = state.entitlement
+  const { orderId } = state.entitlement
   const attempt = state.attempt?.action === 'purchase' ? state.attempt : null
   const isDisabled = isAttemptRunning(state.attempt)
-  // A refunded order is refused for good, so it must not block a new purchase.
+  const canRetry = orderId !== null && !isAttemptRunning(attempt)
+  // A refunded order is always refused, so it must not block a new purchase.
   const isRefused =
     attempt?.status === 'failed' && attempt.error === 'orderRefused'
 
   return (
     <View className='gap-3'>
       {attempt && <AttemptStatus attempt={attempt} />}
-      {paidOrderId !== null && (
+      {canRetry && (
         <>
           {!attempt && (
             <StatusMessage kind='waiting' message={t('premium.unverified')} />
           )}
-          <OrderCard orderId={paidOrderId} hint={t('premium.unverifiedHint')} />
+          <OrderCard orderId={orderId} hint={t('premium.unverifiedHint')} />
           <Button
             label={t('premium.retry')}
             isDisabled={isDisabled}
@@ -70,9 +71,9 @@ function PurchaseControls({ state, onPurchase, onRetry }: Props): ReactElement {
           />
         </>
       )}
-      {(paidOrderId === null || isRefused) && (
+      {(!canRetry || isRefused) && (
         <Button
-          variant={isRefused ? 'tinted' : 'primary'}
+          variant={canRetry ? 'tinted' : 'primary'}
           label={t('premium.buy')}
           isDisabled={isDisabled || attempt?.status === 'deferred'}
           onPress={onPurchase}

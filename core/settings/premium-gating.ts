@@ -1,5 +1,9 @@
 import type { Entitlement } from './entitlement'
-import type { SettingName, Settings } from './settings-schema'
+import {
+  DEFAULT_SETTINGS,
+  type SettingName,
+  type Settings,
+} from './settings-schema'
 
 /** The Premium settings, with the only value that a free learner can have. */
 const FREE_VALUES: Partial<Settings> = {
@@ -9,6 +13,8 @@ const FREE_VALUES: Partial<Settings> = {
   aboveLevelOnly: false,
   scriptConversionOn: false,
   defMode: 'en',
+  ttsEngine: DEFAULT_SETTINGS.ttsEngine,
+  ttsSpeed: DEFAULT_SETTINGS.ttsSpeed,
 }
 
 /** The settings that take effect, in both the app and the extension. */

@@ -9,7 +9,12 @@ import { DictionarySection } from '@/components/settings/dictionary-section'
 import { LevelSection } from '@/components/settings/level-section'
 import { MoreSection } from '@/components/settings/more-section'
 import { ReadingSection } from '@/components/settings/reading-section'
+import {
+  SpeechEngineRow,
+  SpeechSpeedRow,
+} from '@/components/speech/speech-options'
 import { Screen, ScreenScrollView, TitleHeader } from '@/components/ui/screen'
+import { Section } from '@/components/ui/section'
 import { useDictionaryUpdate } from '@/hooks/settings/use-dictionary-update'
 import { useSampleWords } from '@/hooks/settings/use-sample-words'
 import { openPremiumScreen, usePremiumGate } from '@/hooks/use-premium-gate'
@@ -38,6 +43,10 @@ export default function SettingsScreen(): ReactElement {
           {...sectionProps}
           onOpenLanguages={() => router.navigate('/settings/native-language')}
         />
+        <Section title={t('speech.readAloud')}>
+          <SpeechEngineRow {...sectionProps} isLocked={!isPremium} />
+          <SpeechSpeedRow {...sectionProps} isLocked={!isPremium} />
+        </Section>
         <AppearanceSection
           {...sectionProps}
           onOpenLanguages={() =>
