@@ -1,4 +1,6 @@
+import { createHash } from 'node:crypto'
 import { mkdtempSync, rmSync } from 'node:fs'
+import { mkdir, realpath, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 
@@ -21,6 +23,28 @@ export type LaunchOptions = ContextOptions & {
   records?: Record<string, unknown>
   /** Holds the shared stores. The default is deleted with the profile. */
   dataDirectory?: string
+}
+
+/** Chromium writes the hash of an unpacked extension's path in the digits a to p. */
+async function computeExtensionId(extensionDirectory: string): Promise<string> {
+  return createHash('sha256')
+    .update(await realpath(extensionDirectory))
+    .digest('hex')
+    .slice(0, 32)
+    .replace(/./g, (digit) => 'abcdefghijklmnop'[parseInt(digit, 16)])
+}
+
+/** Presets the extension's "Allow in Incognito" switch in a new profile. */
+async function allowPrivateTabs(
+  profileDirectory: string,
+  extensionId: string,
+): Promise<void> {
+  const settings = { [extensionId]: { incognito: true } }
+  await mkdir(path.join(profileDirectory, 'Default'), { recursive: true })
+  await writeFile(
+    path.join(profileDirectory, 'Default', 'Preferences'),
+    JSON.stringify({ extensions: { settings } }),
+  )
 }
 
 /**
@@ -49,11 +73,9 @@ export async function launchExtension(
     apiUrl,
     outputDirectory: extensionDirectory,
   })
-  await registerNativeHost({
-    profileDirectory,
-    extensionDirectory,
-    dataDirectory,
-  })
+  const extensionId = await computeExtensionId(extensionDirectory)
+  await registerNativeHost({ extensionId, profileDirectory, dataDirectory })
+  await allowPrivateTabs(profileDirectory, extensionId)
   await openHostDirectory(dataDirectory).writeRecords(records)
 
   const context = await chromium.launchPersistentContext(profileDirectory, {

@@ -75,3 +75,12 @@ it('does not take an empty reply for a successful write', async () => {
     storage.applyChanges([{ key: 'a', value: '1' }]),
   ).rejects.toThrow()
 })
+
+it('rejects when the handler never replies', async () => {
+  jest.useFakeTimers()
+  const storage = createNativeStorage('records', () => new Promise(() => {}))
+  const pendingKeys = storage.listKeys('')
+  jest.runAllTimers()
+  jest.useRealTimers()
+  await expect(pendingKeys).rejects.toThrow('No native reply')
+})

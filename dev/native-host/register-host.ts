@@ -1,23 +1,14 @@
-import { createHash } from 'node:crypto'
-import { mkdir, realpath, writeFile } from 'node:fs/promises'
+import { mkdir, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 
 import { build } from 'esbuild'
 
 import { BUNDLE_IDENTIFIER } from '@/constants/app'
 
-type Directories = Record<
-  'profileDirectory' | 'extensionDirectory' | 'dataDirectory',
-  string
->
-
-/** Chromium writes the hash of an unpacked extension's path in the digits a to p. */
-async function computeExtensionId(extensionDirectory: string): Promise<string> {
-  return createHash('sha256')
-    .update(await realpath(extensionDirectory))
-    .digest('hex')
-    .slice(0, 32)
-    .replace(/./g, (digit) => 'abcdefghijklmnop'[parseInt(digit, 16)])
+type Options = {
+  extensionId: string
+  profileDirectory: string
+  dataDirectory: string
 }
 
 function quoteForShell(argument: string): string {
@@ -25,10 +16,8 @@ function quoteForShell(argument: string): string {
 }
 
 /** Registers the Node host with one Chromium profile. */
-export async function registerNativeHost(
-  directories: Directories,
-): Promise<void> {
-  const { profileDirectory, extensionDirectory, dataDirectory } = directories
+export async function registerNativeHost(options: Options): Promise<void> {
+  const { extensionId, profileDirectory, dataDirectory } = options
   const hostDirectory = path.join(profileDirectory, 'NativeMessagingHosts')
   const bundlePath = path.join(hostDirectory, 'host.cjs')
   const launcherPath = path.join(hostDirectory, 'host.sh')
@@ -40,14 +29,14 @@ export async function registerNativeHost(
     bundle: true,
     platform: 'node',
   })
+  // The host needs no environment, and some variables slow Node's start-up.
   const command = [process.execPath, bundlePath, path.resolve(dataDirectory)]
   await writeFile(
     launcherPath,
-    `#!/bin/sh\nexec ${command.map(quoteForShell).join(' ')}\n`,
+    `#!/bin/sh\nexec env -i ${command.map(quoteForShell).join(' ')}\n`,
     { mode: 0o755 },
   )
 
-  const extensionId = await computeExtensionId(extensionDirectory)
   await writeFile(
     path.join(hostDirectory, `${BUNDLE_IDENTIFIER}.json`),
     JSON.stringify({

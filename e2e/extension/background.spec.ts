@@ -99,6 +99,17 @@ test('a page’s script cannot save, even with a reference to the button', async
   expect(await readHighlight(page, 'lookup')).toBe('经济')
 })
 
+test('a page’s script cannot search for a folder name', async ({
+  extension,
+}) => {
+  const { page, lookUp, getButton } = await extension.openTab()
+  await lookUp('经济')
+  await getButton('Folder: Auto-saved').click()
+  await page.getByRole('radio', { name: 'Auto-saved' }).waitFor()
+
+  expect(await page.evaluate('window.find("Auto-saved")')).toBe(false)
+})
+
 test('refuses a Premium method for a free learner', async ({ extension }) => {
   expect(await extension.callBackground('buildPrestudy', '学习')).toEqual({
     errorMessage: expect.stringContaining('requires Premium'),

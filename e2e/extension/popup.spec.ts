@@ -152,15 +152,13 @@ test('opens in the top frame for a tap in a cross-origin iframe', async ({
   await exposeShadowRoot(page)
   await getButton('Save').click()
 
-  await expect
-    .poll(extension.readSavedWords)
-    .toMatchObject([
-      {
-        headword: '经济',
-        sourceUrl: SITE_URL,
-        contextSentence: '这里的经济很好。',
-      },
-    ])
+  await expect.poll(extension.readSavedWords).toMatchObject([
+    {
+      headword: '经济',
+      sourceUrl: SITE_URL,
+      contextSentence: '这里的经济很好。',
+    },
+  ])
   expect(await readHighlight(frame, 'lookup')).toBe('经济')
   expect((await word.boundingBox())!.y).toBeLessThan(
     (await popup.boundingBox())!.y,

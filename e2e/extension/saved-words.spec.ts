@@ -1,3 +1,4 @@
+import { PREMIUM_RECORDS } from '@/__tests__/support/memory-storage'
 import { useWordsStore, wordsActions } from '@/controllers/stores/words.store'
 import { AUTO_SAVED_FOLDER_ID } from '@/core/saved-words/folders'
 
@@ -90,4 +91,32 @@ test('looks a word up when the native handler fails, and says that Save failed',
   await getButton('Save').click()
 
   await expect(toast).toContainText('Couldn’t save')
+})
+
+test('a private tab stores only a manual save, without its source', async ({
+  extension,
+}) => {
+  await extension.writeRecords({
+    ...PREMIUM_RECORDS,
+    'setting:defMode': 'both',
+    'setting:nativeLang': 'fr',
+  })
+  const { popup, lookUp, getButton } = await extension.openPrivateTab()
+  for (const word of ['热闹', '热闹', '经济']) await lookUp(word)
+  await expect(popup).toContainText('[fr]')
+
+  await getButton('Save').click()
+  await getButton('Unsave').waitFor()
+
+  const { records, translations } = extension.host.stores
+  expect(await extension.readSavedWords()).toMatchObject([
+    {
+      headword: '经济',
+      sourceUrl: null,
+      contextSentence: null,
+      lookupCount: 0,
+    },
+  ])
+  expect(await records.listKeys('lookupCount:')).toEqual([])
+  expect(await translations.listKeys('')).toEqual([])
 })

@@ -85,6 +85,17 @@ export async function startExtensionDriver(options: LaunchOptions) {
       return createTabDriver(page)
     },
 
+    async openPrivateTab() {
+      const [page] = await Promise.all([
+        context.waitForEvent('page'),
+        apiPage.evaluate(() =>
+          chrome.windows.create({ incognito: true, url: 'about:blank' }),
+        ),
+      ])
+      await page.goto(SITE_URL)
+      return createTabDriver(page)
+    },
+
     /** Presses a button of the panel that opens a view on the page. */
     async runPanelCommand(tab: TabDriver, name: string) {
       const panel = await openPanel(tab)

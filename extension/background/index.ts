@@ -1,6 +1,11 @@
 // The browser unloads this script whenever it is idle. It therefore keeps no
 // page state, and loads each resource on the first request that needs it.
 import { BUNDLE_IDENTIFIER } from '@/constants/app'
+import { PREFERENCE_KEY_PREFIXES } from '@/core/reader/preferences'
+import {
+  createObservableStorage,
+  subscribeToKeys,
+} from '@/core/storage/observable-storage'
 
 import { memoizeAsync } from '../memoize-async'
 import type { BackgroundReply } from '../protocol/background-api'
@@ -30,13 +35,18 @@ const loadContext = memoizeAsync(async (): Promise<BackgroundContext> => {
   return { ...preferencesCache, storage, api: createServerApi(apiUrl) }
 })
 
-const loadControllers = memoizeAsync(async () =>
-  createTabControllers({
-    ...(await loadContext()),
+const loadControllers = memoizeAsync(async () => {
+  const context = await loadContext()
+  // Marking a word as known changes the preferences.
+  const records = createObservableStorage(context.storage.records)
+  subscribeToKeys(records, PREFERENCE_KEY_PREFIXES, context.refreshPreferences)
+  return createTabControllers({
+    ...context,
+    storage: { ...context.storage, records },
     dictionary: await readDictionary(),
     createId: () => crypto.randomUUID(),
-  }),
-)
+  })
+})
 
 async function handleRequest(
   message: unknown,

@@ -16,6 +16,19 @@ import {
 const MAX_KEYS_PER_REPLY = 10_000
 const MAX_VALUES_PER_REPLY = 100
 
+const REPLY_TIMEOUT_MS = 15_000
+
+/** A handler that never replies would block the queue of word operations. */
+function rejectOnTimeout(pendingReply: Promise<unknown>): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`No native reply in ${REPLY_TIMEOUT_MS} ms`)),
+      REPLY_TIMEOUT_MS,
+    )
+    void pendingReply.then(resolve, reject).finally(() => clearTimeout(timer))
+  })
+}
+
 export function createNativeStorage(
   store: NativeStoreName,
   sendNativeMessage: (request: NativeRequest) => Promise<unknown>,
@@ -24,7 +37,7 @@ export function createNativeStorage(
     request: NativeRequest,
     replySchema: ZodType<Reply>,
   ): Promise<Reply> {
-    const reply = await sendNativeMessage(request)
+    const reply = await rejectOnTimeout(sendNativeMessage(request))
     const failure = nativeErrorSchema.safeParse(reply).data
     if (failure) {
       throw new Error(`Native ${request.operation} failed: ${failure.error}`)

@@ -71,13 +71,20 @@ export function startFrameReader({
     })
   }
 
+  function stopScript(): void {
+    contentScript?.stop()
+    contentScript = null
+    annotationKey = null
+  }
+
   async function handlePageMessage(message: PageMessage): Promise<void> {
     // `loadTabState` configures the page in place of a reply to `ready`.
     if (message.type === 'ready') return
-    if (message.type === 'lookup') await connectFrame()
+    // With no popup to offer Open link, the script must not intercept links.
+    if (message.type === 'lookup') await connectFrame().catch(stopScript)
+    if (!contentScript) return
     // A page cannot reach this isolated world, so every gesture is real.
-    if (contentScript)
-      await page.handleMessage(message, { hasUserGesture: true })
+    await page.handleMessage(message, { hasUserGesture: true })
   }
 
   function handleTabMessage({ type }: TabMessage): undefined {
@@ -97,9 +104,7 @@ export function startFrameReader({
 
   async function configureScript(tabState: TabState): Promise<void> {
     if (!tabState.isSiteEnabled) {
-      contentScript?.stop()
-      contentScript = null
-      annotationKey = null
+      stopScript()
     } else if (annotationKey !== tabState.annotationKey) {
       contentScript ??= startScript()
       annotationKey = tabState.annotationKey

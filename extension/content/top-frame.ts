@@ -36,7 +36,8 @@ function createFrameOrigin(lookup: FrameLookup): LookupOrigin {
 
 /** Holds the tab's sessions and views, for its own text and every frame's. */
 export function startTopFrame(): void {
-  const { element, container, loadStyles, showHost } = createUiHost()
+  const { element, container, loadStyles, showHost, toLayoutRect } =
+    createUiHost()
   const viewStore = createViewStore(background.getStrings)
   const toasts = createToastStore()
   const popup = createPopupSession(background, toasts.showNotice)
@@ -72,10 +73,12 @@ export function startTopFrame(): void {
         () => true,
         () => false,
       ),
-    measureWord: () =>
-      framePosition
+    measureWord() {
+      const rect = framePosition
         ? measureFrameWord(framePosition)
-        : measureHighlightedWord(),
+        : measureHighlightedWord()
+      return rect && toLayoutRect(rect)
+    },
     setCoveredRatio(ratio) {
       page.setCoveredRatio(ratio)
       if (framePosition && popup.getState())
@@ -130,6 +133,8 @@ export function startTopFrame(): void {
     }
   }
 
+  // A client-side router replaces the text without unloading the document.
+  window.addEventListener('popstate', closeViews)
   chrome.runtime.onMessage.addListener(
     (message: TabMessage, _, sendReply): undefined => {
       // The reply tells the panel that this page has a content script.

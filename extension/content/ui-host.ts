@@ -1,4 +1,5 @@
 import { memoizeAsync } from '../memoize-async'
+import type { Rect } from '../protocol/tab-messages'
 import { background } from './background'
 
 /** Every event that the views handle, and those that page shortcuts use. */
@@ -21,6 +22,8 @@ export type UiHost = {
   loadStyles: () => Promise<void>
   /** Adds the host to the page, above everything else. */
   showHost: () => void
+  /** Converts client coordinates to those of fixed positioning. */
+  toLayoutRect: (rect: Rect) => Rect
 }
 
 function blockUntrustedEvent(event: Event): void {
@@ -44,9 +47,18 @@ export function createUiHost(): UiHost {
     shadowRoot.addEventListener(type, (event) => event.stopPropagation())
   }
 
+  function showHost(): void {
+    // Everything outside a page's modal dialog is inert.
+    const parent =
+      document.querySelector('dialog:modal') ?? document.documentElement
+    if (element.parentNode !== parent) parent.append(element)
+    if (!container.matches(':popover-open')) container.showPopover()
+  }
+
   return {
     element,
     container,
+    showHost,
 
     loadStyles: memoizeAsync(async () => {
       const sheet = new CSSStyleSheet()
@@ -54,12 +66,11 @@ export function createUiHost(): UiHost {
       shadowRoot.adoptedStyleSheets = [sheet]
     }),
 
-    showHost() {
-      // Everything outside a page's modal dialog is inert.
-      const parent =
-        document.querySelector('dialog:modal') ?? document.documentElement
-      if (element.parentNode !== parent) parent.append(element)
-      if (!container.matches(':popover-open')) container.showPopover()
+    // On a zoomed page, Safari's client coordinates follow the visual viewport.
+    toLayoutRect(rect) {
+      showHost()
+      const origin = container.getBoundingClientRect()
+      return { ...rect, x: rect.x - origin.x, y: rect.y - origin.y }
     },
   }
 }

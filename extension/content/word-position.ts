@@ -1,6 +1,6 @@
 import type { FrameWordPosition, Rect } from '../protocol/tab-messages'
 
-/** The bounds of this frame's highlighted word, in its layout viewport. */
+/** The bounds of this frame's highlighted word, in its client coordinates. */
 export function measureHighlightedWord(): Rect | null {
   const [range] = CSS.highlights.get('diandu-lookup') ?? []
   if (!(range instanceof Range)) return null
@@ -19,7 +19,7 @@ export function getFrameWordPosition(): FrameWordPosition | null {
   return null
 }
 
-/** The bounds of a child frame's word, in the top frame's layout viewport. */
+/** The bounds of a child frame's word, in the top frame's client coordinates. */
 export function measureFrameWord({
   frameIndex,
   rect,

@@ -22,6 +22,8 @@ async function callMethod(request: Request): Promise<unknown> {
   if (!NON_IDEMPOTENT_METHODS.includes(request.method)) {
     reply ??= await sendRequest(request)
   }
+  // The popup expects null, not a rejection, for an unreachable translation.
+  if (!reply && request.method === 'translateWord') return null
   if (!reply) throw new Error(`No reply to background method ${request.method}`)
   if ('errorMessage' in reply) throw new Error(reply.errorMessage)
   return reply.value

@@ -2,6 +2,8 @@ button {
   position: relative;
   cursor: pointer;
   touch-action: manipulation;
+  -webkit-user-select: none;
+  user-select: none;
 }
 button:active {
   opacity: 0.6;

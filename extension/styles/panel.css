@@ -20,6 +20,7 @@
   right: 7px;
 }
 .panel-hint {
+  text-wrap: balance;
   padding: 0 4px;
   text-align: center;
 }

@@ -116,7 +116,7 @@
 .folder-button {
   gap: 6px;
   min-width: 0;
-  max-width: 45%;
+  max-width: 50%;
 }
 .known-button {
   flex: none;

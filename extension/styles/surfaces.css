@@ -29,7 +29,6 @@
   transition: height 0.2s ease-out;
 }
 .sheet-card,
-.sheet-sidebar,
 .toast,
 .read-aloud-bar {
   border: 1px solid var(--border);
@@ -39,10 +38,6 @@
 }
 .sheet-card {
   --bottom-inset: 16px;
-}
-.sheet-sidebar {
-  inset: 16px 16px var(--bottom-inset) auto;
-  width: 360px;
 }
 
 .sheet-handle {

@@ -39,6 +39,9 @@
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+.private-text::before {
+  content: attr(data-text);
+}
 .scroll {
   flex: auto;
   min-height: 0;

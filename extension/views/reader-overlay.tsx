@@ -30,9 +30,7 @@ function OpenViews({ reader }: Props): VNode {
     : bottomLayout
   const isPrestudyOpen = prestudyState.status !== 'closed'
 
-  const hasBottomSheet = popupState
-    ? !wordRect
-    : isPrestudyOpen && !isTablet(screen)
+  const hasBottomSheet = popupState ? !wordRect : isPrestudyOpen
   const barHeight = readAloudState ? READ_ALOUD_BAR_HEIGHT : 0
   const coveredRatio =
     (hasBottomSheet ? sheetHeight : barHeight) / screen.height
@@ -59,7 +57,7 @@ function OpenViews({ reader }: Props): VNode {
         <PrestudySheet
           state={prestudyState}
           prestudy={reader.prestudy}
-          layout={isTablet(screen) ? { kind: 'sidebar' } : bottomLayout}
+          layout={bottomLayout}
         />
       )}
       {popupState && (

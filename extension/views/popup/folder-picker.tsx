@@ -47,7 +47,7 @@ function NewFolderDialog({ popup, onClose }: Props): VNode {
             }}
           />
         </label>
-        <p role='alert' className='field-error text-label'>
+        <p role='alert' className='danger text-label'>
           {errorMessage}
         </p>
         <DialogActions

@@ -14,6 +14,7 @@ import {
   chevronDown,
   folderOutline,
 } from '../ui/icons'
+import { PrivateText } from '../ui/private-text'
 import { useViewState } from '../view-context'
 
 type Props = {
@@ -41,7 +42,7 @@ export function WordActions({ status, popup, onPickFolder }: Props): VNode {
         className='button folder-button text-secondary'
         onPress={onPickFolder}>
         <Icon icon={folderOutline} size={18} />
-        <span className='truncate'>{name}</span>
+        <PrivateText text={name} />
         <Icon icon={chevronDown} size={16} />
       </Button>
       <Button

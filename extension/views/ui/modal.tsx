@@ -5,6 +5,7 @@ import { useViewState } from '../view-context'
 import { Button } from './button'
 import { Icon } from './icon'
 import { checkmark } from './icons'
+import { PrivateText } from './private-text'
 
 type ModalProps = {
   /** A `menu` holds rows, and is a bottom sheet on a phone. */
@@ -20,6 +21,7 @@ export function Modal({
   onClose,
   children,
 }: ModalProps): VNode {
+  const { t } = useViewState()
   const surface = useRef<HTMLDivElement>(null)
   useEffect(() => {
     const focusTarget =
@@ -32,10 +34,15 @@ export function Modal({
       className={`modal modal-${variant}`}
       onKeyDown={({ key }) => key === 'Escape' && onClose()}>
       {/* A dialog can hold typed text, so only its Cancel button closes it. */}
-      <div
-        className='scrim'
-        onClick={variant === 'menu' ? onClose : undefined}
-      />
+      {variant === 'menu' ? (
+        <Button
+          aria-label={t('common.dismiss')}
+          className='scrim'
+          onPress={onClose}
+        />
+      ) : (
+        <div className='scrim' />
+      )}
       <div
         ref={surface}
         role='dialog'
@@ -97,7 +104,9 @@ export function OptionMenu<Value>(props: OptionMenuProps<Value>): VNode {
             className='row'
             onPress={() => onSelect(value).then(onClose)}>
             {leading}
-            <span className='grow truncate'>{label}</span>
+            <span className='grow'>
+              <PrivateText text={label} />
+            </span>
             {value === props.value && <Icon icon={checkmark} />}
           </Button>
         ))}

@@ -9,9 +9,7 @@ const DRAG_THRESHOLD = 48
 const MAX_TAP_MOVEMENT = 6
 
 export type SheetLayout =
-  | { kind: 'bottom'; height: number }
-  | { kind: 'card'; position: CardPosition }
-  | { kind: 'sidebar'; position?: undefined }
+  { kind: 'bottom'; height: number } | { kind: 'card'; position: CardPosition }
 
 type Props = {
   label: string
