@@ -5,7 +5,7 @@ import type { ExampleView } from '@/core/reader/popup-model'
 import type { SpeakSession } from '@/core/speech/speak-session'
 
 import { Text } from '../ui/text'
-import { SpeakButton } from './speech-actions'
+import { SpeakButton } from './speak-button'
 
 type Props = { examples: ExampleView[]; speak: SpeakSession }
 
@@ -31,7 +31,7 @@ export function ExampleList({ examples, speak }: Props): ReactElement {
           </View>
           <View className='-mt-2'>
             <SpeakButton
-              variant='plain'
+              variant='example'
               text={prefix + word + suffix}
               speak={speak}
             />

@@ -26,7 +26,7 @@ export function MatchChips({
     <View
       role='radiogroup'
       aria-label={t('popup.matches')}
-      className='flex-row flex-wrap gap-2'>
+      className='max-w-full flex-row flex-wrap gap-2'>
       {matches.map((match) => {
         const isSelected = match.text === selectedMatch.text
         return (

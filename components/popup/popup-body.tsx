@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import type { PopupState } from '@/core/reader/popup-state'
 import type { PopupWithSpeech } from '@/core/speech/speak-session'
+import { useObservableState } from '@/utils/use-observable'
 
 import { WordRow } from '../word/word-row'
 import { Definitions } from './definitions'
@@ -10,8 +12,8 @@ import { ExampleList } from './example-list'
 import { MatchChips } from './match-chips'
 import { PopupHeader } from './popup-header'
 import { PopupSection } from './popup-section'
+import { ReadFromHereButton } from './read-from-here-button'
 import { SavedSentence } from './saved-sentence'
-import { SpeechActions } from './speech-actions'
 import { SplitView } from './split-view'
 
 type Props = {
@@ -29,21 +31,25 @@ export function PopupBody({
 }: Props): ReactElement {
   const { t } = useTranslation()
   const { content, origin, status, translation } = state
-  const matchChips = <MatchChips {...state} onSelect={popup.selectMatch} />
-  const speechActions = (
-    <SpeechActions
-      text={content.kind === 'split' ? content.text : content.headword}
-      speak={popup.speak}
-      onReadFromHere={onReadFromHere}
-    />
+  const isSpeechLocked = useObservableState(popup.speak.isLocked)
+  const chips = (state.matches.length > 1 || onReadFromHere) && (
+    <View className='flex-row flex-wrap items-start justify-between gap-2'>
+      <MatchChips {...state} onSelect={popup.selectMatch} />
+      {onReadFromHere && (
+        <ReadFromHereButton
+          isLocked={isSpeechLocked}
+          onPress={onReadFromHere}
+        />
+      )}
+    </View>
   )
 
   if (content.kind === 'split') {
     return (
       <SplitView
         content={content}
-        matchChips={matchChips}
-        actions={speechActions}
+        chips={chips}
+        speak={popup.speak}
         onSelect={popup.selectMatch}
       />
     )
@@ -51,9 +57,9 @@ export function PopupBody({
 
   return (
     <>
-      <PopupHeader content={content} actions={speechActions} />
+      <PopupHeader content={content} speak={popup.speak} />
       <Definitions content={content} translation={translation} />
-      {matchChips}
+      {chips}
       {content.otherReadings.length > 0 && (
         <PopupSection title={t('popup.otherReadings')}>
           {content.otherReadings.map((reading) => (

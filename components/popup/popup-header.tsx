@@ -1,19 +1,25 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { WordContent } from '@/core/reader/popup-model'
+import type { SpeakSession } from '@/core/speech/speak-session'
 
 import { Text } from '../ui/text'
 import { HskBadge } from '../word/hsk-badge'
 import { TonePinyin } from '../word/tone-pinyin'
+import { SpeakButton } from './speak-button'
 
-type HeadwordProps = { text: string; otherForms?: string[]; actions: ReactNode }
+type HeadwordProps = {
+  text: string
+  otherForms?: string[]
+  speak: SpeakSession
+}
 
 export function Headword({
   text,
   otherForms = [],
-  actions,
+  speak,
 }: HeadwordProps): ReactElement {
   return (
     <View className='flex-row items-start gap-2'>
@@ -34,25 +40,23 @@ export function Headword({
           </Text>
         )}
       </View>
-      {actions}
+      <View className='mt-1'>
+        <SpeakButton variant='headword' text={text} speak={speak} />
+      </View>
     </View>
   )
 }
 
 export function PopupHeader(props: {
   content: WordContent
-  actions: ReactNode
+  speak: SpeakSession
 }): ReactElement {
   const { t } = useTranslation()
   const { headword, otherForms, syllables, hskLevel, notes } = props.content
 
   return (
     <View>
-      <Headword
-        text={headword}
-        otherForms={otherForms}
-        actions={props.actions}
-      />
+      <Headword text={headword} otherForms={otherForms} speak={props.speak} />
       <View className='flex-row flex-wrap items-center gap-x-2.5'>
         <TonePinyin size='pinyin' syllables={syllables} />
         <HskBadge level={hskLevel} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { PopupMatch, SplitContent } from '@/core/reader/popup-model'
+import type { SpeakSession } from '@/core/speech/speak-session'
 
 import { Text } from '../ui/text'
 import { WordRow } from '../word/word-row'
@@ -10,27 +11,27 @@ import { Headword } from './popup-header'
 
 type Props = {
   content: SplitContent
-  matchChips: ReactNode
-  actions: ReactNode
+  chips: ReactNode
+  speak: SpeakSession
   onSelect: (match: PopupMatch) => void
 }
 
 export function SplitView({
   content,
-  matchChips,
-  actions,
+  chips,
+  speak,
   onSelect,
 }: Props): ReactElement {
   const { t } = useTranslation()
   return (
     <>
       <View>
-        <Headword text={content.text} actions={actions} />
+        <Headword text={content.text} speak={speak} />
         <Text size='secondary' color='muted'>
           {t('popup.noEntry')}
         </Text>
       </View>
-      {matchChips}
+      {chips}
       <View>
         {content.characters.map(({ match, summary }) => (
           <WordRow

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
@@ -9,6 +8,7 @@ import {
   getOtherEngine,
   SPEECH_ENGINE_NAMES,
 } from '@/core/speech/voice-options'
+import { formatSpeechStatus } from '@/i18n/format-speech-status'
 
 import { MenuSheet } from '../ui/sheet'
 import { Text } from '../ui/text'
@@ -20,14 +20,6 @@ import {
 
 /** The bar keeps its six controls on one line. */
 const MAX_FONT_SCALE = 1.2
-
-function formatStatus(state: ReadAloudState, t: TFunction): string {
-  const { status, cursor, sentenceCount } = state
-  if (status === 'error') return t('speech.stopped')
-  if (status === 'idle') return t('speech.finished')
-  if (sentenceCount === 0) return t('speech.loading')
-  return t('speech.position', { current: cursor + 1, total: sentenceCount })
-}
 
 /** Shows the engine above the position, and switches it on a tap. */
 export function EngineButton({
@@ -59,7 +51,7 @@ export function EngineButton({
         size='label'
         color={state.status === 'error' ? 'danger' : 'muted'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {formatStatus(state, t)}
+        {formatSpeechStatus(state, t)}
       </Text>
     </Pressable>
   )

@@ -1,3 +1,4 @@
+import { createObservable, type Observable } from '../observable'
 import type {
   HighlightKind,
   HostMessage,
@@ -35,6 +36,8 @@ export type PageContent = Pick<
 export type Article = Pick<ArticleMessage, 'title' | 'language' | 'html'>
 
 export type PageSession = {
+  /** Increases with each new document, also on a reload of the same address. */
+  loadCount: Observable<number>
   /**
    * Any page can forge a message, so a lookup counts towards auto-save only
    * when the host has seen the gesture itself.
@@ -70,6 +73,7 @@ export function createPageSession({
 }: Options): PageSession {
   const contentParts = createPartCollector<ContentMessage>()
   const articleParts = createPartCollector<ArticleMessage>()
+  const loadCount = createObservable(0)
   let lastRequestId = 0
 
   async function configurePage(): Promise<void> {
@@ -99,6 +103,7 @@ export function createPageSession({
   }
 
   return {
+    loadCount,
     configurePage,
     cancelRequests,
 
@@ -108,6 +113,7 @@ export function createPageSession({
     async handleMessage(message, { hasUserGesture }) {
       switch (message.type) {
         case 'ready':
+          loadCount.setState(loadCount.getState() + 1)
           cancelRequests()
           return configurePage()
         case 'lookup':

@@ -56,18 +56,24 @@ export function createChunkPlayback(options: Options): ChunkPlayback {
     onEvent(event)
   }
 
+  async function loadClip(audioUrl: string): Promise<SpeechResult<AudioClip>> {
+    try {
+      const clipOptions = { signal, onEvent: handleEvent }
+      return createSuccess(await player.loadClip(audioUrl, clipOptions))
+    } catch {
+      // The server deletes audio early when it restarts or runs out of space.
+      if (!signal.aborted) request.discard()
+      return createFailure('unplayable')
+    }
+  }
+
   async function loadAudio(): Promise<SpeechResult<ChunkTiming>> {
     const synthesis = await request.result
     if (!synthesis.ok) return synthesis
     if (signal.aborted) return createFailure('unplayable')
 
     const { audioUrl, utterance, tokens, latencyMs } = synthesis.value
-    const result = await applyTimeout(
-      player
-        .loadClip(audioUrl, { signal, onEvent: handleEvent })
-        .then(createSuccess, () => createFailure('unplayable')),
-      controller,
-    )
+    const result = await applyTimeout(loadClip(audioUrl), controller)
     if (!result.ok) return result
     if (signal.aborted) return createFailure('unplayable')
     clip = result.value
@@ -93,7 +99,7 @@ export function createChunkPlayback(options: Options): ChunkPlayback {
     lastPositionMs = positionMs
     // A player that loses its connection can buffer forever without an error.
     if (stallDurationMs >= SPEECH_TIMEOUT_MS) handleEvent('failed')
-    else reportWord(positionMs)
+    else if (!isStalled) reportWord(positionMs)
   }
 
   return {
@@ -117,7 +123,6 @@ export function createChunkPlayback(options: Options): ChunkPlayback {
         () => handlePosition(loadedClip.getPositionMs()),
         POSITION_INTERVAL_MS,
       )
-      reportWord(loadedClip.getPositionMs())
       loadedClip.play()
     },
 

@@ -34,7 +34,7 @@ export function createSynthesisQueue(
   ): void {
     for (const [offset, request] of requestsByOffset) {
       if (!shouldRemove(request)) continue
-      request.abort()
+      request.discard()
       requestsByOffset.delete(offset)
     }
   }

@@ -18,7 +18,8 @@ export type SynthesisRequest = {
   /** Never rejects. */
   result: Promise<SpeechResult<Synthesis>>
   getStatus: () => 'pending' | 'ready' | 'expired' | 'failed'
-  abort: () => void
+  /** Aborts the request, or marks its reply as failed. */
+  discard: () => void
 }
 
 type Options = {
@@ -75,7 +76,11 @@ export function requestSynthesis(options: Options): SynthesisRequest {
   return {
     chunk,
     result: sendRequest(),
-    getStatus: () => (Date.now() < expiryTime ? status : 'expired'),
-    abort: () => controller.abort(),
+    discard: () => controller.abort(),
+
+    getStatus() {
+      if (controller.signal.aborted) return 'failed'
+      return Date.now() < expiryTime ? status : 'expired'
+    },
   }
 }

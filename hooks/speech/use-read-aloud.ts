@@ -34,6 +34,7 @@ export function useReadAloud(browser: Browser): ReadAloud {
   // otherwise resume the previous page's audio.
   const documentKey = getDocumentKey(entry)
   useLayoutEffect(() => session.close, [session, documentKey])
+  useEffect(() => page.loadCount.subscribe(session.close), [page, session])
   useScreenExit(session.suspend)
 
   // Prestudy covers the bar, and scrolls the page to words of its own.

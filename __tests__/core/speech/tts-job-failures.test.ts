@@ -99,6 +99,15 @@ it('loads a preloaded clip again if it failed before its turn', async () => {
   expect(listPlayingTexts()).toEqual([SENTENCES[1]])
 })
 
+it('requests a chunk again when its prefetched audio is gone', async () => {
+  const { player, server } = await createPlayingJob()
+
+  player.loadClip.mockRejectedValueOnce(new Error('Not found'))
+  await advanceTime(2 * SENTENCE_MS)
+
+  expect(server.listRequestedTexts()).toEqual([...SENTENCES, SENTENCES[2]])
+})
+
 describe('a failed prefetch', () => {
   async function playUntilPrefetchFails() {
     const speech = await createTestJob()

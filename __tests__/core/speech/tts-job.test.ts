@@ -30,6 +30,7 @@ describe('highlighting', () => {
 
   it('waits with a player that is buffering', async () => {
     const { highlights, player } = await createPlayingJob()
+    await advanceTime(100)
 
     player.clips[0].pause()
     await advanceTime(SENTENCE_MS)
