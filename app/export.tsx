@@ -3,7 +3,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { CardPreview } from '@/components/export/card-preview'
 import { ExportOptions } from '@/components/export/export-options'
 import {
   MissingTranslationsSheet,
@@ -35,12 +34,12 @@ export default function ExportScreen(): ReactElement {
             folder={options.folder}
             layout={settings.exportLayout}
             fields={settings.exportFields}
+            previewCard={options.previewCard}
             isPremium={options.isPremium}
             onSelectFolder={options.selectFolder}
             onSelectLayout={options.selectLayout}
             onToggleField={options.toggleField}
           />
-          <CardPreview card={options.previewCard} settings={settings} />
         </ScreenScrollView>
       </WordListGate>
       <View className='border-t border-border px-4 pb-2 pt-3'>

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import type { ExportCard, ExportField } from '@/core/saved-words/anki-export'
-import type { Settings } from '@/core/settings/settings-schema'
 
-import { Divider, Section } from '../ui/section'
+import { Divider } from '../ui/section'
 import { Text } from '../ui/text'
 
 const FIELD_TEXT_PROPS: Record<ExportField, ComponentProps<typeof Text>> = {
@@ -19,54 +18,47 @@ const FIELD_TEXT_PROPS: Record<ExportField, ComponentProps<typeof Text>> = {
 type Props = {
   /** Null when there is no word to export. */
   card: ExportCard | null
-  settings: Pick<Settings, 'exportFields' | 'exportLayout'>
+  fields: ExportField[]
 }
 
-export function CardPreview({ card, settings }: Props): ReactElement {
+export function CardPreview({ card, fields }: Props): ReactElement {
   const { t } = useTranslation()
   if (!card) {
     return (
-      <Section title={t('export.preview')}>
-        <Text color='muted' className='p-6 text-center'>
-          {t('export.noWords')}
-        </Text>
-      </Section>
+      <Text color='muted' className='p-6 text-center'>
+        {t('export.noWords')}
+      </Text>
     )
   }
 
-  const { exportFields, exportLayout } = settings
   const values = {
     ...card,
     translation: card.translation || t('export.pendingTranslation'),
   }
   return (
-    <Section
-      title={t('export.preview')}
-      footnote={t(`export.layouts.${exportLayout}.footnote`)}>
-      <View className='gap-2 px-5 pb-4 pt-2'>
-        <Text size='headword' font='hanzi' className='text-center'>
-          {card.headword}
-        </Text>
-        <Divider />
-        <View className='gap-1'>
-          {exportFields
-            .filter((field) => values[field])
-            .map((field) => (
-              <Text
-                key={field}
-                numberOfLines={3}
-                className='text-center'
-                {...FIELD_TEXT_PROPS[field]}>
-                {values[field]}
-              </Text>
-            ))}
-          {exportFields.length === 0 && (
-            <Text color='muted' className='text-center'>
-              {t('export.noFields')}
+    <View className='gap-2 px-5 pb-4 pt-2'>
+      <Text size='headword' font='hanzi' className='text-center'>
+        {card.headword}
+      </Text>
+      <Divider />
+      <View className='gap-1'>
+        {fields
+          .filter((field) => values[field])
+          .map((field) => (
+            <Text
+              key={field}
+              numberOfLines={2}
+              className='text-center'
+              {...FIELD_TEXT_PROPS[field]}>
+              {values[field]}
             </Text>
-          )}
-        </View>
+          ))}
+        {fields.length === 0 && (
+          <Text color='muted' className='text-center'>
+            {t('export.noFields')}
+          </Text>
+        )}
       </View>
-    </Section>
+    </View>
   )
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import {
   EXPORT_FIELDS,
+  type ExportCard,
   type ExportField,
   type ExportLayout,
 } from '@/core/saved-words/anki-export'
@@ -13,6 +14,7 @@ import { FolderPickerSheet } from '../folders/folder-picker-sheet'
 import { OptionSheet } from '../ui/option-sheet'
 import { ChoiceRow, LinkRow } from '../ui/rows'
 import { Section } from '../ui/section'
+import { CardPreview } from './card-preview'
 
 const LAYOUTS: ExportLayout[] = ['columns', 'frontBack']
 
@@ -21,6 +23,7 @@ type Props = {
   folder: Folder
   layout: ExportLayout
   fields: ExportField[]
+  previewCard: ExportCard | null
   isPremium: boolean
   onSelectFolder: (folderId: string) => void
   onSelectLayout: (layout: ExportLayout) => void
@@ -32,6 +35,7 @@ export function ExportOptions({
   folder,
   layout,
   fields,
+  previewCard,
   isPremium,
   onSelectFolder,
   onSelectLayout,
@@ -48,12 +52,6 @@ export function ExportOptions({
           value={getFolderName(folder, t)}
           onPress={() => setPicker('folder')}
         />
-        <LinkRow
-          label={t('export.layout')}
-          description={t(`export.layouts.${layout}.description`)}
-          value={t(`export.layouts.${layout}.label`)}
-          onPress={() => setPicker('layout')}
-        />
       </Section>
       <Section title={t('export.back')}>
         {EXPORT_FIELDS.map((field) => (
@@ -66,6 +64,17 @@ export function ExportOptions({
             onPress={() => onToggleField(field)}
           />
         ))}
+      </Section>
+      <Section
+        title={t('export.preview')}
+        action={{
+          label: t('export.currentLayout', {
+            name: t(`export.layouts.${layout}.label`),
+          }),
+          onPress: () => setPicker('layout'),
+        }}
+        footnote={t(`export.layouts.${layout}.description`)}>
+        <CardPreview card={previewCard} fields={fields} />
       </Section>
 
       {picker === 'folder' && (

@@ -18,11 +18,13 @@ type Props = {
   words: SavedWord[]
   /** Null closes the editor. */
   onChange: (edit: FolderEdit | null) => void
-  onRename: (
-    folderId: string,
-    name: string,
-  ) => Promise<FolderNameFailure | null>
-  onDelete: (folderId: string) => void
+  actions: {
+    renameFolder: (
+      folderId: string,
+      name: string,
+    ) => Promise<FolderNameFailure | null>
+    deleteFolder: (folderId: string) => void
+  }
 }
 
 /** The menu of one of the learner's folders, and the dialogs that it opens. */
@@ -30,8 +32,7 @@ export function FolderEditor({
   edit: { folder, step },
   words,
   onChange,
-  onRename,
-  onDelete,
+  actions,
 }: Props): ReactElement {
   const { t } = useTranslation()
   const closeEditor = (): void => onChange(null)
@@ -42,7 +43,7 @@ export function FolderEditor({
         title={t('words.renameFolder')}
         actionLabel={t('words.rename')}
         initialName={folder.name}
-        onSubmit={(name) => onRename(folder.id, name)}
+        onSubmit={(name) => actions.renameFolder(folder.id, name)}
         onClose={closeEditor}
       />
     )
@@ -63,7 +64,7 @@ export function FolderEditor({
           label: t('common.delete'),
           onPress() {
             closeEditor()
-            onDelete(folder.id)
+            actions.deleteFolder(folder.id)
           },
         }}
         onCancel={closeEditor}

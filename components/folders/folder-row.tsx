@@ -42,7 +42,7 @@ export function FolderRow({
       className='min-h-row flex-row items-center pl-4 pr-1 active:bg-fill'
       {...createAccessibilityActionProps(accessibilityActions)}>
       {icon}
-      <Text font='medium' className='flex-1 px-3 py-2'>
+      <Text font='medium' className='min-w-0 flex-1 px-3 py-2'>
         {name}
       </Text>
       <Text size='secondary' color='muted'>

@@ -75,8 +75,7 @@ export default function FolderScreen(): ReactElement {
           edit={folderEdit}
           words={wordList.words}
           onChange={setFolderEdit}
-          onRename={folderActions.renameFolder}
-          onDelete={folderActions.deleteFolder}
+          actions={folderActions}
         />
       )}
     </Screen>

@@ -63,8 +63,7 @@ export default function WordsScreen(): ReactElement {
           edit={folderEdit}
           words={wordList.words}
           onChange={setFolderEdit}
-          onRename={folderActions.renameFolder}
-          onDelete={folderActions.deleteFolder}
+          actions={folderActions}
         />
       )}
     </Screen>
