@@ -2,7 +2,11 @@ import { getStory } from '@/constants/stories'
 import type { Dictionary } from '@/core'
 import { escapeForeignTags } from '@/core/browser/article-html'
 import { isReadingSource, type ReadingSource } from '@/core/browser/page-source'
-import { getTextTitle, splitParagraphs } from '@/core/browser/pasted-text'
+import {
+  getTextTitle,
+  splitIntoGroups,
+  splitParagraphs,
+} from '@/core/browser/pasted-text'
 import type { TabEntry } from '@/core/browser/tab-history'
 import {
   detectChineseLanguage,
@@ -12,13 +16,23 @@ import { escapeHtml } from '@/core/text/escape-html'
 
 import type { ReadingDocument } from './reading-page.helpers'
 
+const PARAGRAPH_GROUP_SIZE = 100
+
 function renderHeading(title: string): string {
   return `<h1>${escapeHtml(title)}</h1>`
 }
 
+/**
+ * A layout visits every sibling of a changed block, so paragraphs are grouped.
+ * A group is a `<p>` because Readability would choose between `<div>`s.
+ */
 function renderParagraphs(paragraphs: string[]): string {
-  const html = paragraphs.map((text) => `<p>${escapeHtml(text)}</p>`).join('')
-  return `<div class="plain-text">${html}</div>`
+  const blocks = paragraphs.map(
+    (text) => `<span class="paragraph">${escapeHtml(text)}</span>`,
+  )
+  return splitIntoGroups(blocks, PARAGRAPH_GROUP_SIZE)
+    .map((group) => `<p>${group.join('')}</p>`)
+    .join('')
 }
 
 function getReadingTitle(source: ReadingSource): string {

@@ -31,19 +31,25 @@ const STYLESHEET = `
   h1 { font-size: 1.25em; line-height: 1.5; margin: 0.3em 0 0.6em; }
   h2, h3, h4, h5, h6 { font-size: 1.08em; line-height: 1.5; margin: 1.4em 0 0.5em; }
   p { margin: 0 0 0.8em; }
-  p:empty, li:empty, img:not([src]) { display: none; }
+  p:empty, li:empty { display: none; }
   a { color: inherit; text-decoration: underline 1px var(--accent); text-underline-offset: 0.25em; }
   img { display: block; max-width: 100%; margin: 0.8em auto; border-radius: 8px; }
   figure { margin: 1em 0; }
-  figcaption, caption, img { color: var(--muted); font-size: 0.72rem; }
+  figcaption, caption { color: var(--muted); font-size: 0.72rem; }
   blockquote { margin: 1em 0; padding-left: 0.8em; border-left: 3px solid var(--track); }
   ul, ol { padding-left: 1.4em; }
   hr { margin: 1.4em 0; border: 0; border-top: 1px solid var(--track); }
   pre, table { display: block; overflow-x: auto; margin: 1em 0; font-size: 0.8rem; }
   table { border-collapse: collapse; }
   th, td { min-width: 3em; padding: 0.3em 0.6em; border: 1px solid var(--track); }
-  .plain-text { white-space: pre-wrap; }
+  .paragraph { display: block; margin-bottom: 0.8em; white-space: pre-wrap; }
 `
+
+/** Without it, an article read offline shows a broken icon for each image. */
+export const REMOVE_BROKEN_IMAGES_SCRIPT = `for (const image of document.querySelectorAll('img')) {
+  if (image.complete && image.naturalWidth === 0) image.remove();
+  else image.addEventListener('error', () => image.remove());
+};`
 
 function getRootStyle(appearance: ReadingAppearance): string {
   const { colors } = PALETTES[appearance.colorScheme]

@@ -172,6 +172,14 @@ describe('failures', () => {
     expect(screen.getByText('Couldn’t open this page')).toBeOnTheScreen()
   })
 
+  it('keeps the error page when the WebView adds its own to the history', async () => {
+    await emitNativeEvent('onLoadingError')
+
+    await emitNativeEvent('onLoadingStart', { loading: false })
+
+    expect(screen.getByText('Couldn’t open this page')).toBeOnTheScreen()
+  })
+
   it('shows "No connection" when a load fails offline', async () => {
     goOffline()
     await submitAddress(NEXT_URL)

@@ -38,6 +38,11 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await act(async () => fireEvent.press(control))
 }
 
+export async function selectMenuItem(name: string | RegExp) {
+  await pressControl('Page menu')
+  await pressControl(name)
+}
+
 export async function submitAddress(address: string) {
   await pressControl(/^(Web address or word|Edit address)/)
   const field = screen.getByLabelText('Web address or word')

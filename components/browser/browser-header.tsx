@@ -1,14 +1,16 @@
 import { type ReactElement, useState } from 'react'
 
+import type { PageMenuModel } from '@/core/browser/view-models'
+
 import { type AppearanceProps, AppearanceSheet } from './appearance-sheet'
 import { NavigationBar, type NavigationBarProps } from './navigation-bar'
-import { PageMenu, type PageMenuProps } from './page-menu'
+import { PageMenu } from './page-menu'
 
 type Props = Pick<
   NavigationBarProps,
   'entry' | 'navigation' | 'onEditAddress'
 > & {
-  menu: PageMenuProps
+  menu: PageMenuModel
   appearance: AppearanceProps
 }
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { type HomeScreenName } from '@/constants/home-screens'
-import { getWebUrl, type TabEntry } from '@/core/browser/tab-history'
+import { getWebUrl } from '@/core/browser/tab-history'
+import type { PageMenuModel } from '@/core/browser/view-models'
 
 import { ScreenShortcuts } from '../home/screen-shortcuts'
 import { IconTile } from '../ui/icon'
@@ -11,18 +11,8 @@ import { Spinner } from '../ui/progress'
 import { ActionRow } from '../ui/rows'
 import { MenuSheet } from '../ui/sheet'
 
-export type PageMenuProps = {
-  entry: TabEntry
-  isBookmarked: boolean
-  isExtractingArticle: boolean
-  onToggleBookmark: () => void
-  onToggleReaderView: () => Promise<void>
-  onOpenStartPage: () => void
-  onOpenScreen: (name: HomeScreenName) => void
-}
-
 export function PageMenu(
-  props: PageMenuProps & { onClose: () => void },
+  props: PageMenuModel & { onClose: () => void },
 ): ReactElement {
   const { t } = useTranslation()
   const { entry, isBookmarked, onClose } = props
@@ -45,7 +35,7 @@ export function PageMenu(
               name={isReaderView ? 'globe-outline' : 'reader-outline'}
             />
           }
-          onPress={() => props.onToggleReaderView().then(onClose)}>
+          onPress={() => void props.onToggleReaderView().then(onClose)}>
           {props.isExtractingArticle && <Spinner />}
         </ActionRow>
       )}

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native'
 import { containsHan } from '@/core/text/han'
 
 import { MessageState } from '../ui/message-state'
+import { NoResultsState } from '../ui/no-results-state'
 import { Text } from '../ui/text'
 
 const EXAMPLE_QUERIES = ['学习', 'pengyou', 'mǎi', 'tea']
@@ -19,14 +20,10 @@ export function DictionaryEmptyState({
   const { t } = useTranslation()
   if (query.trim()) {
     return (
-      <MessageState
-        icon='search-outline'
+      <NoResultsState
         title={t('dictionarySearch.noResults.title')}
         message={t('dictionarySearch.noResults.message')}
-        secondaryAction={{
-          label: t('home.clearSearch'),
-          onPress: () => onChangeQuery(''),
-        }}
+        onClearSearch={() => onChangeQuery('')}
       />
     )
   }

@@ -6,6 +6,7 @@ import { HOME_SCREEN_ICONS } from '@/constants/home-screens'
 
 import { GroupedList, type ListSection } from '../ui/grouped-list'
 import { MessageState } from '../ui/message-state'
+import { NoResultsState } from '../ui/no-results-state'
 import { ScreenScrollView } from '../ui/screen'
 import { SearchField } from '../ui/text-field'
 
@@ -51,14 +52,10 @@ export function SearchablePageList({
         sections={listSections(query)}
         query={query}
         emptyState={
-          <MessageState
-            icon='search-outline'
+          <NoResultsState
             title={t('home.noMatches.title')}
             message={t('home.noMatches.message')}
-            secondaryAction={{
-              label: t('home.clearSearch'),
-              onPress: () => setQuery(''),
-            }}
+            onClearSearch={() => setQuery('')}
           />
         }
       />

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 
-import {
-  HOME_SCREEN_ICONS,
-  type HomeScreenName,
-} from '@/constants/home-screens'
+import { HOME_SCREEN_ICONS } from '@/constants/home-screens'
+import type { HomeScreenName } from '@/core/browser/view-models'
 import { cn } from '@/utils/cn'
 
 import { Icon } from '../ui/icon'

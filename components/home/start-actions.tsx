@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import { type HomeScreenName } from '@/constants/home-screens'
+import type { HomeScreenName } from '@/core/browser/view-models'
 
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'

@@ -53,6 +53,7 @@ function StoryCover({ story }: { story: Story }): ReactElement {
         </Svg>
         <Text
           font='hanzi'
+          lang={story.language}
           allowFontScaling={false}
           style={[COVER_TEXT_STYLE, { color }]}>
           {story.coverCharacter}

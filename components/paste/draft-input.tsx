@@ -56,7 +56,10 @@ export function DraftInput({ text, onChangeText }: Props): ReactElement {
       value={text}
       onChangeText={onChangeText}
       className='flex-1 p-4'
-      style={[TEXT_STYLE, { color: colors.foreground, outlineWidth: 0 }]}
+      style={[
+        TEXT_STYLE,
+        { color: colors.foreground, outlineStyle: 'solid', outlineWidth: 0 },
+      ]}
     />
   )
 }

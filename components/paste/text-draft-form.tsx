@@ -2,6 +2,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import type { TextDraft } from '@/core/browser/view-models'
+
 import { Button } from '../ui/button'
 import { Dialog } from '../ui/dialog'
 import { TextButton } from '../ui/section'
@@ -10,18 +12,7 @@ import { DraftInput } from './draft-input'
 
 const BUTTON_STYLE = { flexGrow: 1, flexBasis: 120 }
 
-type Props = {
-  text: string
-  characterCount: number
-  errorMessage: string | null
-  onChangeText: (text: string) => void
-  onPaste: () => void
-  onClear: () => void
-  onRead: () => void
-  discardQuestion: { onConfirm: () => void; onCancel: () => void } | null
-}
-
-export function TextDraftForm(props: Props): ReactElement {
+export function TextDraftForm(props: TextDraft): ReactElement {
   const { t } = useTranslation()
   const { text, errorMessage, discardQuestion } = props
 

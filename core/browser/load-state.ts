@@ -16,8 +16,11 @@ function getLocationPatch(
 
 export function getStartPatch(
   entry: TabEntry,
-  event: LoadEvent,
+  event: LoadEvent & { loading?: boolean },
 ): Partial<TabEntry> {
+  // Android sends this event for each history entry, its error page included.
+  if (entry.failure && event.loading === false && event.url === entry.url)
+    return {}
   const location = getLocationPatch(entry, event)
   return { ...location, requestedUrl: location.url ?? entry.url, failure: null }
 }

@@ -23,6 +23,17 @@ export function getTextTitle(text: string): string {
   return line.slice(0, alignToCodePoint(line, MAX_TITLE_LENGTH)).trimEnd()
 }
 
+export function splitIntoGroups(
+  texts: string[],
+  groupSize: number,
+): string[][] {
+  const groups: string[][] = []
+  for (let index = 0; index < texts.length; index += groupSize) {
+    groups.push(texts.slice(index, index + groupSize))
+  }
+  return groups
+}
+
 function splitLongParagraph(paragraph: string): string[] {
   return splitAtPunctuation(paragraph, MAX_PARAGRAPH_LENGTH).map(
     ({ startOffset, endOffset }) => paragraph.slice(startOffset, endOffset),
@@ -32,9 +43,7 @@ function splitLongParagraph(paragraph: string): string[] {
 export function splitParagraphs(text: string): string[] {
   const lines = text.split(LINE_END_PATTERN).filter((line) => line.trim())
   const groupSize = Math.ceil(lines.length / MAX_LINE_COUNT)
-  const paragraphs: string[] = []
-  for (let index = 0; index < lines.length; index += groupSize) {
-    paragraphs.push(lines.slice(index, index + groupSize).join('\n'))
-  }
-  return paragraphs.flatMap(splitLongParagraph)
+  return splitIntoGroups(lines, groupSize).flatMap((group) =>
+    splitLongParagraph(group.join('\n')),
+  )
 }

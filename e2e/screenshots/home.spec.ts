@@ -1,6 +1,7 @@
 import { createVisit, createVisitRecords } from '@/__tests__/support/visits'
 
 import { test } from '../support/app-fixture'
+import { selectMenuItem } from '../support/browser-menu'
 import { captureScreen } from '../support/capture-screen'
 import { SITE_URL } from '../support/sample-site'
 
@@ -60,7 +61,7 @@ test('bookmarks', async ({ app }) => {
 test('dictionary', async ({ app, page }) => {
   await app.launch({ path: '/dictionary' })
   await captureScreen(app, 'dictionary-empty')
-  await page.getByRole('textbox').fill('xue')
+  await page.getByRole('textbox').fill('study')
   await captureScreen(app, 'dictionary', { isMain: true })
   await app.getButton(/^学习/).first().click()
   await captureScreen(app, 'dictionary-popup')
@@ -105,8 +106,7 @@ test('reader view', async ({ app }) => {
   await captureScreen(app, 'reader-view')
 
   await app.openSite(`${SITE_URL}railway`)
-  await app.getButton('Page menu').click()
-  await app.getButton(/^Reader view/).click()
+  await selectMenuItem(app, /^Reader view/)
   await captureScreen(app, 'reader-view-no-article')
 })
 

@@ -53,7 +53,7 @@ function recordEntry(storage: RecordStorage, entryId: number): void {
 export function useBrowserRecords(): boolean {
   const { storage } = usePlatformServices()
   const { records, history } = storage
-  const { id, source, url, loadedUrl, title, failure } =
+  const { id, source, url, loadedUrl, title, progress, failure } =
     useBrowserStore(getCurrentEntry)
   const [isRestored, setIsRestored] = useState(false)
 
@@ -87,14 +87,15 @@ export function useBrowserRecords(): boolean {
     writeLastPage(history, lastPage).catch(() => undefined)
   }, [history, isRestored, source, url])
 
+  const isLoaded = progress === 1 && !failure
   useEffect(() => {
     if (isReadingSource(source)) {
       recordEntry(history, id)
-    } else if (loadedUrl && !failure) {
+    } else if (loadedUrl && isLoaded) {
       // Not canceled on a change: a page that is left at once was still visited.
       setTimeout(() => recordEntry(history, id), LOAD_ERROR_DELAY_MS)
     }
-  }, [history, id, source, loadedUrl, title, failure])
+  }, [history, id, source, loadedUrl, title, isLoaded])
 
   return isRestored
 }

@@ -1,17 +1,13 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { HomeScreenName } from '@/constants/home-screens'
 import {
   browserActions,
   useBrowserStore,
 } from '@/controllers/stores/browser.store'
 import { findBookmark } from '@/core/browser/bookmarks'
-import {
-  getCurrentEntry,
-  getWebUrl,
-  type TabEntry,
-} from '@/core/browser/tab-history'
+import { getCurrentEntry, getWebUrl } from '@/core/browser/tab-history'
+import type { PageMenuModel } from '@/core/browser/view-models'
 import { getEntryTitle } from '@/utils/reading-document.helpers'
 import { showToast } from '@/utils/toast.helpers'
 
@@ -19,16 +15,6 @@ import { useBookmarks } from '../home/use-bookmarks'
 import { openHomeScreen } from '../home/use-start-page'
 import type { Browser } from './use-browser'
 import { getDocumentKey } from './use-page-session'
-
-export type PageMenuModel = {
-  entry: TabEntry
-  isBookmarked: boolean
-  isExtractingArticle: boolean
-  onToggleBookmark: () => void
-  onToggleReaderView: () => Promise<void>
-  onOpenStartPage: () => void
-  onOpenScreen: (name: HomeScreenName) => void
-}
 
 export function usePageMenu({
   entry,

@@ -17,6 +17,7 @@ import { buildReadingDocument } from '@/utils/reading-document.helpers'
 import {
   createAppearanceScript,
   type ReadingAppearance,
+  REMOVE_BROKEN_IMAGES_SCRIPT,
   renderReadingPage,
 } from '@/utils/reading-page.helpers'
 
@@ -89,7 +90,10 @@ export function usePageViews(
       ref: registerWebView.bind(null, entry.id),
       // The earlier injection is unreliable on Android. The script runs once.
       injectedJavaScriptBeforeContentLoaded: CONTENT_SCRIPT,
-      injectedJavaScript: CONTENT_SCRIPT,
+      injectedJavaScript:
+        entry.source.kind === 'article'
+          ? REMOVE_BROKEN_IMAGES_SCRIPT + CONTENT_SCRIPT
+          : CONTENT_SCRIPT,
     },
   }))
 }

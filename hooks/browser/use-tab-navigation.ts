@@ -82,6 +82,10 @@ export function useTabNavigation(): TabNavigation {
 
     reload() {
       if (refuseOfflineLoad()) return
+      browserActions.updateEntry(entry.id, () => ({
+        failure: null,
+        progress: 0,
+      }))
       if (entry.failure?.previousUrl) {
         navigateInPage(entry, entry.url)
       } else if (entry.failure ? entry.canGoBack : entry.loadedUrl) {

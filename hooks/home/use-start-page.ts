@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
 
-import type { HomeScreenName } from '@/constants/home-screens'
 import { listStoriesForLevel, type Story } from '@/constants/stories'
 import { browserActions } from '@/controllers/stores/browser.store'
 import type { Bookmark } from '@/core/browser/bookmarks'
+import type { HomeScreenName } from '@/core/browser/view-models'
 import type { Visit } from '@/core/browser/visits'
 
 import { useSettings } from '../use-settings'

@@ -7,22 +7,11 @@ import { useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { countCharacters, MAX_TEXT_LENGTH } from '@/core/browser/pasted-text'
+import type { TextDraft } from '@/core/browser/view-models'
 
 import { openInBrowser } from '../browser/open-in-browser'
 import { usePlatformServices } from '../use-platform-services'
 import { useOpenText } from './use-open-text'
-
-export type TextDraft = {
-  text: string
-  characterCount: number
-  errorMessage: string | null
-  onChangeText: (text: string) => void
-  onPaste: () => void
-  onClear: () => void
-  onRead: () => void
-  /** Set while clearing the text or leaving the screen awaits an answer. */
-  discardQuestion: { onConfirm: () => void; onCancel: () => void } | null
-}
 
 export function useTextDraft(): TextDraft {
   const { t } = useTranslation()
