@@ -31,11 +31,37 @@ function EnglishDefinitions({ defs }: { defs: string[] }): ReactElement {
   )
 }
 
+/**
+ * While loading, it takes the space of `reservedText`, so that the controls
+ * below stay in place when a translation of similar length arrives.
+ */
+function TranslationNote(props: {
+  status: 'loading' | 'unavailable'
+  reservedText: string
+}): ReactElement {
+  const { t } = useTranslation()
+  const isLoading = props.status === 'loading'
+  const isSpaceReserved = isLoading && props.reservedText !== ''
+
+  return (
+    <View className='flex-1'>
+      {isSpaceReserved && (
+        <Text aria-hidden className='opacity-0'>
+          {props.reservedText}
+        </Text>
+      )}
+      <Text color='muted' className={isSpaceReserved ? 'absolute' : 'relative'}>
+        {isLoading ? t('popup.translating') : t('popup.translationUnavailable')}
+      </Text>
+    </View>
+  )
+}
+
 function TranslatedDefinition(props: {
   lang: TranslationLanguage
   translation: TranslationState
+  reservedText: string
 }): ReactElement {
-  const { t } = useTranslation()
   const { lang, translation } = props
   const direction = getTextDirection(lang)
 
@@ -56,11 +82,10 @@ function TranslatedDefinition(props: {
           {translation.text}
         </Text>
       ) : (
-        <Text color='muted' className='flex-1'>
-          {translation.status === 'loading'
-            ? t('popup.translating')
-            : t('popup.translationUnavailable')}
-        </Text>
+        <TranslationNote
+          status={translation.status}
+          reservedText={props.reservedText}
+        />
       )}
     </View>
   )
@@ -80,6 +105,12 @@ export function Definitions(props: {
         <TranslatedDefinition
           lang={content.translationTarget.lang}
           translation={translation}
+          // A translation that replaces the English takes over its space.
+          reservedText={
+            content.translationTarget.replacesEnglish
+              ? ''
+              : content.word.defs.join('; ')
+          }
         />
       )}
     </View>
