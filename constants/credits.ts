@@ -28,7 +28,7 @@ export const DATA_CREDITS: Credit[] = [
     url: 'https://www.mdbg.net/chinese/dictionary?page=cc-cedict',
   },
   {
-    name: 'Unihan',
+    name: 'Unicode Character Database',
     use: 'characters',
     author: 'Unicode, Inc.',
     license: 'Unicode License',

@@ -4,6 +4,7 @@ import { RELEASE_DEFINITION } from '@/__tests__/support/dictionary-release'
 
 import type { AppDriver } from '../support/app-driver'
 import { test } from '../support/release-fixture'
+import { waitForSheet } from '../support/wait-for-sheet'
 
 async function runUpdate(app: AppDriver, expectedStatus: string) {
   await app.openTab('Settings')
@@ -29,6 +30,7 @@ test('opens a saved word from the update after a restart', async ({
   await app.launch()
   await app.openSite()
   await app.lookUp('夜市')
+  await waitForSheet(app.popup)
   await app.getButton('Save').click()
   await app.closePopup()
   await runUpdate(app, 'Dictionary updated.')

@@ -1,6 +1,7 @@
 import { PREMIUM_RECORDS } from '@/__tests__/support/memory-storage'
 
 import { expect, test } from '../support/app-fixture'
+import { waitForSheet } from '../support/wait-for-sheet'
 
 test('acceptance check 8: switching from New level 7 to Old shows target 6', async ({
   app,
@@ -43,6 +44,7 @@ test('acceptance check 10: Traditional TW shows 软件 on the open page as 軟�
   await app.openTab('Settings')
 
   await app.getButton(/^Script/).click()
+  await waitForSheet(page.getByRole('dialog', { name: 'Script' }))
   await page.getByRole('radio', { name: 'Traditional TW' }).click()
   await app.openTab('Browser')
 

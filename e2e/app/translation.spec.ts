@@ -4,6 +4,7 @@ import { PREMIUM_RECORDS } from '@/__tests__/support/memory-storage'
 
 import type { AppDriver } from '../support/app-driver'
 import { expect, test } from '../support/app-fixture'
+import { waitForSheet } from '../support/wait-for-sheet'
 
 async function openSiteWithLanguage(app: AppDriver, nativeLang: string) {
   await app.launch({
@@ -28,20 +29,28 @@ async function lookUpAndHoldRequest(app: AppDriver, word: string) {
   return routes[0]
 }
 
+function readButtonPositions({ popup }: AppDriver) {
+  return popup
+    .getByRole('button')
+    .or(popup.getByRole('radio'))
+    .evaluateAll((buttons) =>
+      buttons.map((button) => Math.round(button.getBoundingClientRect().top)),
+    )
+}
+
 test('adds the translation to the English without moving the buttons', async ({
   app,
 }) => {
   await openSiteWithLanguage(app, 'fr')
-  const heldRequest = await lookUpAndHoldRequest(app, '带动')
-  const saveButton = app.getButton('Save')
-  await saveButton.click({ trial: true })
-  const initialBox = await saveButton.boundingBox()
-  await expect(app.popup).toContainText('to spur')
+  const heldRequest = await lookUpAndHoldRequest(app, '实惠')
+  await waitForSheet(app.popup)
+  const initialPositions = await readButtonPositions(app)
+  await expect(app.popup).toContainText('tangible benefit')
 
   await heldRequest.continue()
 
-  await expect(app.popup).toContainText('[fr] to spur')
-  expect(await saveButton.boundingBox()).toEqual(initialBox)
+  await expect(app.popup).toContainText('[fr] tangible benefit')
+  expect(await readButtonPositions(app)).toEqual(initialPositions)
 })
 
 test('never shows a late translation under another word', async ({ app }) => {
