@@ -42,7 +42,7 @@ export default function ExportScreen(): ReactElement {
           />
         </ScreenScrollView>
       </WordListGate>
-      <View className='border-t border-border px-4 pb-2 pt-3'>
+      <View className='border-t border-border px-4 py-3'>
         <Button
           icon='share-outline'
           label={t('export.action', { count: options.words.length })}

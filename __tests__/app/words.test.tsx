@@ -207,7 +207,7 @@ describe('Folder Detail', () => {
   it('closes the popup of a word that is deleted from the list', async () => {
     await renderScreen('/words/News')
     await pressControl(/^经济/)
-    await performAccessibilityAction(/^经济.*jīng/, 'Delete')
+    await performAccessibilityAction(/^economy; /, 'Delete')
 
     expect(screen.queryByLabelText('Dictionary entry')).toBeNull()
   })

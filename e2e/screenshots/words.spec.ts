@@ -55,6 +55,11 @@ test('Words tab', async ({ app }) => {
   await pressAndHold(app.getButton(/^News/))
   await captureScreen(app, 'words-folder-menu')
 
+  await app.getButton('Rename folder').click()
+  await captureScreen(app, 'words-rename-folder')
+  await app.getButton('Cancel').click()
+
+  await pressAndHold(app.getButton(/^News/))
   await app.getButton('Delete folder').click()
   await captureScreen(app, 'words-delete-folder')
   await app.getButton('Cancel').click()
@@ -76,6 +81,23 @@ test('empty states', async ({ app }) => {
     await captureScreen(app, name)
     await app.getButton('Back').click()
   }
+})
+
+test('loading', async ({ app }) => {
+  await app.launch({ records })
+  // Every time slice expires, and the load's zero-delay timer never fires.
+  await app.page.evaluate(() => {
+    const { setTimeout: setRealTimeout } = window
+    let simulatedTime = Date.now()
+    Date.now = () => (simulatedTime += 30)
+    window.setTimeout = (handler, delayMs) =>
+      delayMs === 0 ? 0 : setRealTimeout(handler, delayMs)
+    window.restoreTimers = () => (window.setTimeout = setRealTimeout)
+  })
+  await app.openTab('Words')
+  await app.page.getByText('Loading your words…').waitFor()
+  await app.page.evaluate(() => void window.restoreTimers())
+  await captureScreen(app, 'words-loading')
 })
 
 test('load failure', async ({ app }) => {
