@@ -1,4 +1,7 @@
-import { validateRequest } from '@/extension/background/request-schemas'
+import {
+  assertEntitlement,
+  parseRequest,
+} from '@/extension/background/request-schemas'
 
 const frameLookup = {
   type: 'frameLookup',
@@ -11,7 +14,7 @@ const frameLookup = {
 
 it('accepts a valid call', () => {
   const request = { method: 'relayMessage', args: [frameLookup] }
-  expect(validateRequest(request, { isPremium: false })).toEqual(request)
+  expect(parseRequest(request)).toEqual(request)
 })
 
 it.each([
@@ -32,7 +35,7 @@ it.each([
     [{ ...frameLookup, linkUrl: 'javascript:alert(1)' }],
   ],
 ])('rejects %s', (_, method, args) => {
-  expect(() => validateRequest({ method, args }, { isPremium: true })).toThrow()
+  expect(() => parseRequest({ method, args })).toThrow()
 })
 
 it.each([
@@ -41,8 +44,8 @@ it.each([
   'saveEntries',
   'synthesizeSpeech',
   'downloadAudio',
-])('refuses %s for a free learner', (method) => {
-  expect(() =>
-    validateRequest({ method, args: [] }, { isPremium: false }),
-  ).toThrow('requires Premium')
+] as const)('refuses %s for a free learner', (method) => {
+  expect(() => assertEntitlement(method, { isPremium: false })).toThrow(
+    'requires Premium',
+  )
 })

@@ -1,9 +1,9 @@
-import { expect, test } from '@playwright/test'
-
 import { INTERFACE_LANGUAGES } from '@/core/settings/languages'
 import { createTranslate } from '@/extension/views/translate'
 import { i18n } from '@/i18n'
 import { loadStringTable } from '@/scripts/extension/string-tables'
+
+import { expect, test } from '../support/extension-fixture'
 
 /** The App Store rejects a longer description. */
 const MAX_DESCRIPTION_LENGTH = 112
@@ -44,4 +44,17 @@ test('the manifest’s description fits in every language', async () => {
       language,
     ).toBeLessThanOrEqual(MAX_DESCRIPTION_LENGTH)
   }
+})
+
+test('an open popup follows a change of the interface language', async ({
+  extension,
+}) => {
+  const { page, lookUp } = await extension.openTab()
+  await lookUp('经济')
+
+  await extension.writeRecords({ 'setting:uiLang': 'de' })
+
+  await expect(page.locator('[lang=de]')).toContainText(
+    i18n.t('popup.save', { lng: 'de' }),
+  )
 })

@@ -84,6 +84,7 @@ test('extension popup of a free learner', async ({ extension }) => {
     targetPosition: { x: 64, y: 12 },
   })
   await expect(popup).toContainText('Not in the dictionary')
+  await expect(toast).toBeEmpty({ timeout: 10_000 })
   await capture('popup-split')
 })
 

@@ -13,7 +13,7 @@ import type { NativeRequest } from '../protocol/native-messages'
 import { readApiUrl, readDictionary } from './bundled-files'
 import { createNativeStorage } from './native-storage'
 import { loadPreferencesCache } from './preferences-cache'
-import { validateRequest } from './request-schemas'
+import { assertEntitlement, parseRequest } from './request-schemas'
 import { createServerApi } from './server-api'
 import { createTabControllers } from './tab-controllers'
 import { type BackgroundContext, createTabServices } from './tab-services'
@@ -36,14 +36,17 @@ const loadContext = memoizeAsync(async (): Promise<BackgroundContext> => {
 })
 
 const loadControllers = memoizeAsync(async () => {
-  const context = await loadContext()
+  const [context, dictionary] = await Promise.all([
+    loadContext(),
+    readDictionary(),
+  ])
   // Marking a word as known changes the preferences.
   const records = createObservableStorage(context.storage.records)
   subscribeToKeys(records, PREFERENCE_KEY_PREFIXES, context.refreshPreferences)
   return createTabControllers({
     ...context,
     storage: { ...context.storage, records },
-    dictionary: await readDictionary(),
+    dictionary,
     createId: () => crypto.randomUUID(),
   })
 })
@@ -52,11 +55,11 @@ async function handleRequest(
   message: unknown,
   sender: chrome.runtime.MessageSender,
 ): Promise<unknown> {
+  const { method, args, tabId } = parseRequest(message)
+  // A tap is waiting, so the dictionary loads while the cache does.
+  if (method === 'lookUpText') await loadControllers()
   const context = await loadContext()
-  const { method, args, tabId } = validateRequest(
-    message,
-    context.getPreferences(),
-  )
+  assertEntitlement(method, context.getPreferences())
   const tab = await findRequestTab(sender, tabId)
   const services = createTabServices(context, tab)
   const target =

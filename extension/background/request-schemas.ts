@@ -180,14 +180,17 @@ const PREMIUM_METHODS: MethodName[] = [
   'downloadAudio',
 ]
 
-/** Throws unless `message` is a valid call that the learner is entitled to. */
-export function validateRequest(
-  message: unknown,
-  { isPremium }: { isPremium: boolean },
-): z.infer<typeof requestSchema> {
+/** Throws unless `message` is a valid call. */
+export function parseRequest(message: unknown): z.infer<typeof requestSchema> {
   const { method, args, tabId } = requestSchema.parse(message)
+  return { method, args: ARGUMENT_SCHEMAS[method].parse(args), tabId }
+}
+
+export function assertEntitlement(
+  method: MethodName,
+  { isPremium }: { isPremium: boolean },
+): void {
   if (!isPremium && PREMIUM_METHODS.includes(method)) {
     throw new Error(`Method ${method} requires Premium`)
   }
-  return { method, args: ARGUMENT_SCHEMAS[method].parse(args), tabId }
 }

@@ -4,11 +4,7 @@ import type { LookupOrigin } from '@/core/reader/popup-state'
 import { createPrestudySession } from '@/core/reader/prestudy-session'
 
 import { memoizeAsync } from '../memoize-async'
-import type {
-  FrameLookup,
-  FrameWordPosition,
-  TabMessage,
-} from '../protocol/tab-messages'
+import type { FrameLookup, TabMessage } from '../protocol/tab-messages'
 import type { Reader } from '../views/reader'
 import { createToastStore } from '../views/toast-store'
 import { createViewStore } from '../views/view-store'
@@ -42,7 +38,7 @@ export function startTopFrame(): void {
   const toasts = createToastStore()
   const popup = createPopupSession(background, toasts.showNotice)
   /** Set while the popup shows a word of a child frame. */
-  let framePosition: FrameWordPosition | null = null
+  let frameLookup: FrameLookup | null = null
 
   const { page, connectFrame } = startFrameReader({
     uiElement: element,
@@ -68,21 +64,22 @@ export function startTopFrame(): void {
     prestudy,
     toasts,
     showHost,
+    isFrameWord: () => frameLookup !== null,
     canReadStatus: (entryId) =>
       background.getWordStatus(entryId).then(
         () => true,
         () => false,
       ),
     measureWord() {
-      const rect = framePosition
-        ? measureFrameWord(framePosition)
+      const rect = frameLookup?.position
+        ? measureFrameWord(frameLookup.position)
         : measureHighlightedWord()
       return rect && toLayoutRect(rect)
     },
     setCoveredRatio(ratio) {
       page.setCoveredRatio(ratio)
-      if (framePosition && popup.getState())
-        revealFrameWord(framePosition, ratio)
+      if (frameLookup?.position && popup.getState())
+        revealFrameWord(frameLookup.position, ratio)
     },
   }
 
@@ -100,9 +97,9 @@ export function startTopFrame(): void {
   async function openLookup(
     query: LookupQuery,
     origin: LookupOrigin,
-    position: FrameWordPosition | null,
+    lookup: FrameLookup | null,
   ): Promise<void> {
-    framePosition = position
+    frameLookup = lookup
     await popup
       .openLookup(query, origin, { isCounted: true })
       .catch(() => toasts.showError((t) => t('extension.lookupFailed')))
@@ -112,11 +109,7 @@ export function startTopFrame(): void {
     switch (message.type) {
       case 'frameLookup':
         await connectFrame()
-        return openLookup(
-          message.query,
-          createFrameOrigin(message),
-          message.position,
-        )
+        return openLookup(message.query, createFrameOrigin(message), message)
       case 'frameDismiss':
         return popup.close()
       case 'openPrestudy':

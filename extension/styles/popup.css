@@ -57,6 +57,21 @@
   align-items: baseline;
   gap: 8px;
 }
+.match-row {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 8px;
+}
+.match-row .text-button {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  margin: -4px 0;
+}
+.match-row .premium-lock {
+  position: static;
+}
 .chips {
   display: flex;
   flex-wrap: wrap;
@@ -114,9 +129,10 @@
   flex: 1 0 auto;
 }
 .folder-button {
+  flex: 0.2 1 auto;
   gap: 6px;
   min-width: 0;
-  max-width: 50%;
+  max-width: 52%;
 }
 .known-button {
   flex: none;

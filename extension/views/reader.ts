@@ -22,6 +22,8 @@ export type Reader = SpeechSessions & {
   showHost: () => void
   /** Tells a storage that is slow to answer from one that has failed. */
   canReadStatus: (entryId: number) => Promise<boolean>
+  /** Whether the popup's word is in a child frame, which is not read aloud. */
+  isFrameWord: () => boolean
   /** The bounds of the popup's word in the layout viewport, if known. */
   measureWord: () => Rect | null
   /** `ratio` is the share of the screen's height that a view covers. */

@@ -1,19 +1,19 @@
 import type { VNode } from 'preact'
 
 import type { WordContent } from '@/core/reader/popup-model'
+import type { SpeakSession } from '@/core/speech/speak-session'
 
-import type { SpeechSessions } from '../reader'
 import { Hanzi, HskBadge, TonePinyin } from '../ui/word'
 import { useViewState } from '../view-context'
-import { SpeechActions } from './speech-actions'
+import { SpeakButton } from './speak-button'
 
 type HeadwordProps = {
   text: string
   otherForms?: string[]
-  speech: SpeechSessions
+  speak: SpeakSession
 }
 
-export function Headword({ text, otherForms, speech }: HeadwordProps): VNode {
+export function Headword({ text, otherForms, speak }: HeadwordProps): VNode {
   return (
     <div className='headword-row'>
       <div className='grow baseline-row'>
@@ -22,19 +22,19 @@ export function Headword({ text, otherForms, speech }: HeadwordProps): VNode {
         </h2>
         <Hanzi className='text-pinyin muted'>{otherForms?.join(' · ')}</Hanzi>
       </div>
-      <SpeechActions text={text} speech={speech} />
+      <SpeakButton variant='tinted' text={text} speak={speak} />
     </div>
   )
 }
 
-type Props = { content: WordContent; speech: SpeechSessions }
+type Props = { content: WordContent; speak: SpeakSession }
 
-export function PopupHeader({ content, speech }: Props): VNode {
+export function PopupHeader({ content, speak }: Props): VNode {
   const { t } = useViewState()
   const { headword, otherForms, syllables, hskLevel, notes } = content
   return (
     <div>
-      <Headword text={headword} otherForms={otherForms} speech={speech} />
+      <Headword text={headword} otherForms={otherForms} speak={speak} />
       <div className='reading-row'>
         <TonePinyin className='text-pinyin semibold' syllables={syllables} />
         <HskBadge level={hskLevel} />

@@ -6,7 +6,7 @@ import type { PopupState } from '@/core/reader/popup-state'
 import type { Reader } from '../reader'
 import { WordRow } from '../ui/word'
 import { useViewState } from '../view-context'
-import { MatchChips } from './match-chips'
+import { MatchRow } from './match-row'
 import { Headword } from './popup-header'
 
 type Props = { content: SplitContent; state: PopupState; reader: Reader }
@@ -22,10 +22,10 @@ export function SplitView({ content, state, reader }: Props): VNode {
   return (
     <>
       <div>
-        <Headword text={content.text} speech={reader} />
+        <Headword text={content.text} speak={reader.speak} />
         <p className='text-secondary muted'>{t('popup.noEntry')}</p>
       </div>
-      <MatchChips state={state} popup={popup} />
+      <MatchRow state={state} reader={reader} />
       <div className='split-rows'>
         {content.characters.map(({ match, summary }) => (
           <WordRow

@@ -8,9 +8,9 @@ import type { Reader } from '../reader'
 import { Hanzi, WordRow } from '../ui/word'
 import { useViewState } from '../view-context'
 import { Definitions } from './definitions'
-import { MatchChips } from './match-chips'
+import { MatchRow } from './match-row'
 import { PopupHeader } from './popup-header'
-import { SpeakButton } from './speech-actions'
+import { SpeakButton } from './speak-button'
 
 function Example(props: { example: ExampleView; speak: SpeakSession }): VNode {
   const { prefix, word, suffix, pinyin, translation } = props.example
@@ -45,9 +45,9 @@ export function WordEntry({ content, state, reader }: Props): VNode {
 
   return (
     <>
-      <PopupHeader content={content} speech={reader} />
+      <PopupHeader content={content} speak={speak} />
       <Definitions content={content} translation={state.translation} />
-      <MatchChips state={state} popup={popup} />
+      <MatchRow state={state} reader={reader} />
       {otherReadings.length > 0 && (
         <div className='popup-section'>
           <h3 className='text-label muted'>{t('popup.otherReadings')}</h3>

@@ -100,6 +100,7 @@ export function OptionMenu<Value>(props: OptionMenuProps<Value>): VNode {
           <Button
             key={value}
             role='radio'
+            aria-label={label}
             aria-checked={value === props.value}
             className='row'
             onPress={() => onSelect(value).then(onClose)}>

@@ -2,26 +2,20 @@ import type { VNode } from 'preact'
 
 import type { SpeakSession } from '@/core/speech/speak-session'
 
-import type { SpeechSessions } from '../reader'
 import { Button } from '../ui/button'
 import { Icon } from '../ui/icon'
-import {
-  headsetOutline,
-  stop,
-  volumeHigh,
-  volumeMediumOutline,
-} from '../ui/icons'
+import { stop, volumeHigh, volumeMediumOutline } from '../ui/icons'
 import { PremiumLock } from '../ui/premium-lock'
 import { useObservableState } from '../use-observable-state'
 import { useViewState } from '../view-context'
 
-type SpeakButtonProps = {
+type Props = {
   text: string
   speak: SpeakSession
   variant: 'tinted' | 'muted'
 }
 
-export function SpeakButton({ text, speak, variant }: SpeakButtonProps): VNode {
+export function SpeakButton({ text, speak, variant }: Props): VNode {
   const { t } = useViewState()
   const state = useObservableState(speak)
   const status = state?.text === text ? state.status : null
@@ -37,27 +31,5 @@ export function SpeakButton({ text, speak, variant }: SpeakButtonProps): VNode {
       <Icon icon={status ? stop : idleIcon} />
       <PremiumLock />
     </Button>
-  )
-}
-
-export function SpeechActions({
-  text,
-  speech,
-}: {
-  text: string
-  speech: SpeechSessions
-}): VNode {
-  const { t } = useViewState()
-  return (
-    <>
-      <Button
-        aria-label={t('speech.readFromHere')}
-        className='icon-button neutral'
-        onPress={speech.readAloud.readFromLookup}>
-        <Icon icon={headsetOutline} />
-        <PremiumLock />
-      </Button>
-      <SpeakButton variant='tinted' text={text} speak={speech.speak} />
-    </>
   )
 }
