@@ -1,7 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { Portal } from '@gorhom/portal'
 import { useIsFocused } from 'expo-router'
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react'
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useId,
+  useMemo,
+} from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import Animated, { FadeOutDown } from 'react-native-reanimated'
 import {
@@ -49,6 +55,8 @@ function VisibleSheet({
   const insets = useSafeAreaInsets()
   const frame = useSafeAreaFrame()
   const sideMargin = Math.max(0, (frame.width - SIZES.maxContentWidth) / 2)
+  // The portal host renders its sheets as a list, so each needs a key.
+  const sheetId = useId()
   const isModal = variant === 'modal'
   const snapPoints = useMemo(() => {
     const height = getReadingSheetHeight(frame.height)
@@ -61,6 +69,7 @@ function VisibleSheet({
   return (
     <Portal>
       <Animated.View
+        key={sheetId}
         role='dialog'
         aria-label={label}
         exiting={EXIT_ANIMATION}
@@ -82,6 +91,9 @@ function VisibleSheet({
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             footerComponent={SheetFooter}
+            // Closing at the start of the slide keeps a late `onClose` from
+            // dismissing a word that was tapped during it.
+            onAnimate={(_, toIndex) => toIndex === -1 && onClose()}
             onClose={onClose}>
             {children}
           </BottomSheet>
