@@ -2,15 +2,21 @@ import type { Dictionary } from './format'
 import { applyReplacements } from './replacement-map'
 
 /** Soft hyphens, zero-width and direction marks, and variation selectors. */
-const INVISIBLE_CHARACTER =
-  /[\u00ad\u200b-\u200f\u2060\ufe00-\ufe0f\ufeff]|\udb40[\udd00-\uddef]/g
-
+const INVISIBLE_RANGES = '\\u00ad\\u200b-\\u200f\\u2060\\ufe00-\\ufe0f\\ufeff'
+/** The high surrogate of the ideographic variation selectors. */
+const SELECTOR_SURROGATE = '\\udb40'
 /** The blocks that `dictionary.lookalikes` has keys in. */
-const LOOKALIKE_CHARACTER =
-  /[\u2e80-\u2fdf\uf900-\ufaff\uff10-\uff19\uff21-\uff3a\uff41-\uff5a]/g
+const LOOKALIKE_RANGES =
+  '\\u2e80-\\u2fdf\\uf900-\\ufaff\\uff10-\\uff19\\uff21-\\uff3a\\uff41-\\uff5a'
 
+const INVISIBLE_CHARACTER = new RegExp(
+  `[${INVISIBLE_RANGES}]|${SELECTOR_SURROGATE}[\\udd00-\\uddef]`,
+  'g',
+)
+const LOOKALIKE_CHARACTER = new RegExp(`[${LOOKALIKE_RANGES}]`, 'g')
+/** Every text is scanned for these, and one class is faster than an alternation. */
 const IRREGULAR_CHARACTER = new RegExp(
-  `${LOOKALIKE_CHARACTER.source}|${INVISIBLE_CHARACTER.source}`,
+  `[${INVISIBLE_RANGES}${SELECTOR_SURROGATE}${LOOKALIKE_RANGES}]`,
 )
 
 export type NormalizedText = {

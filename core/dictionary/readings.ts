@@ -42,18 +42,21 @@ export const CONTEXT_POSITIONS = [
   { name: 'near', first: -10, last: 10, endsAtBoundary: false },
 ]
 
-/** These belong to no class, and do not end a clause. */
-const QUOTATION_MARKS = '"“”‘’「」『』《》〈〉'
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz'
 
-function getCharacterClasses(character: string): number {
-  if (character >= '0' && character <= '9') return WORD_CLASSES.numeral
-  const lowerCase = character.toLowerCase()
-  if (lowerCase >= 'a' && lowerCase <= 'z') return WORD_CLASSES.latin
-  if (QUOTATION_MARKS.includes(character)) return 0
-  return isHanCodePoint(character.charCodeAt(0))
-    ? WORD_CLASSES.single | WORD_CLASSES.fragment
-    : WORD_CLASSES.boundary
-}
+/** Quotation marks belong to no class, and do not end a clause. */
+const CLASSES_BY_CODE_UNIT = new Map(
+  [
+    { characters: '0123456789', classes: WORD_CLASSES.numeral },
+    {
+      characters: LETTERS + LETTERS.toUpperCase(),
+      classes: WORD_CLASSES.latin,
+    },
+    { characters: '"“”‘’「」『』《》〈〉', classes: 0 },
+  ].flatMap(({ characters, classes }) =>
+    Array.from(characters, (item) => [item.charCodeAt(0), classes] as const),
+  ),
+)
 
 /** An unmatched span counts as its character that is nearest the homograph. */
 function getUnmatchedClasses(
@@ -63,7 +66,10 @@ function getUnmatchedClasses(
 ): number {
   const content = text.slice(offsets[index], offsets[index + 1]).trim()
   if (content === '') return WORD_CLASSES.boundary
-  return getCharacterClasses(content[distance < 0 ? content.length - 1 : 0])
+  const codeUnit = content.charCodeAt(distance < 0 ? content.length - 1 : 0)
+  if (isHanCodePoint(codeUnit))
+    return WORD_CLASSES.single | WORD_CLASSES.fragment
+  return CLASSES_BY_CODE_UNIT.get(codeUnit) ?? WORD_CLASSES.boundary
 }
 
 /** Whether a span at the condition's position has a listed class or word. */

@@ -1,9 +1,12 @@
 // A trie over UTF-16 code units with its nodes in breadth-first order. Node 0
 // is the root, and the children of a node are the nodes from childStarts[node]
-// up to childStarts[node + 1], sorted by label.
+// up to childStarts[node + 1], sorted by label. The root's children may be in
+// any order, because rootChildren indexes them by code unit.
 //
 // values[node] is 0 where no key ends, value + 1 for a key, and -(value + 1)
-// for a key that longest matching skips.
+// for a key that longest matching skips. An overlap is a key that gives its own
+// token boundaries, such as 十/分钟 or 三/个/人. It is positive, with the length
+// of its first token, and optionally of its second, in the high bits.
 import type { Trie } from './format'
 import { findSortedIndex } from './tables'
 
@@ -24,6 +27,11 @@ export type Spans = {
  * node's labels evenly, so a child's position can be interpolated.
  */
 const LABEL_MULTIPLIER = 25033
+
+export const FIRST_LENGTH_SHIFT = 27
+export const SECOND_LENGTH_SHIFT = 23
+const LENGTH_MASK = 0b1111
+const VALUE_MASK = (1 << SECOND_LENGTH_SHIFT) - 1
 
 const ALPHANUMERIC = /[\da-z]/i
 
@@ -48,7 +56,8 @@ function findNode(trie: Trie, key: string): number {
 }
 
 function getNodeValue(trie: Trie, node: number): number | null {
-  return trie.values[node] === 0 ? null : Math.abs(trie.values[node]) - 1
+  const storedValue = Math.abs(trie.values[node]) & VALUE_MASK
+  return storedValue === 0 ? null : storedValue - 1
 }
 
 export function findValue(trie: Trie, key: string): number | null {
@@ -60,21 +69,35 @@ export function hasPrefix(trie: Trie, prefix: string): boolean {
   return findNode(trie, prefix) > 0
 }
 
+/** Arrays that hold the spans of a text of up to `textLength` code units. */
+export function createSpanArrays(
+  textLength: number,
+): Pick<Spans, 'offsets' | 'values'> {
+  return {
+    offsets: new Array<number>(textLength + 1),
+    values: new Array<number>(textLength),
+  }
+}
+
 /**
  * Splits `text` into keys and unmatched runs, by forward maximum matching.
  *
- * Segmentation and conversion spend their time here. The loop has no helper
- * calls and allocates no objects, because Hermes optimizes neither away.
+ * Segmentation and conversion spend their time here. Except at an overlap, the
+ * loop has no helper calls and allocates no objects, because Hermes optimizes
+ * neither away.
  */
-export function matchKeys(trie: Trie, text: string): Spans {
+export function matchKeys(
+  trie: Trie,
+  text: string,
+  { offsets, values } = createSpanArrays(text.length),
+): Spans {
   const { rootChildren, labels, childStarts, values: nodeValues } = trie
   const { length } = text
-  const offsets = new Array<number>(length + 1)
-  const values = new Array<number>(length)
   offsets[0] = 0
   let spanCount = 0
   let matchedOffset = 0
   let startOffset = 0
+  let limitOffset = length
 
   while (startOffset < length) {
     const firstUnit = text.charCodeAt(startOffset)
@@ -90,21 +113,31 @@ export function matchKeys(trie: Trie, text: string): Spans {
 
     let storedValue = nodeValues[node]
     let endOffset = startOffset + 1
-    for (let offset = endOffset; offset < length; offset++) {
+    for (let offset = endOffset; offset < limitOffset; offset++) {
       const firstChild = childStarts[node]
       const childEnd = childStarts[node + 1]
       if (firstChild === childEnd) break
       const label = (text.charCodeAt(offset) * LABEL_MULTIPLIER) & 0xffff
       node = firstChild + (((childEnd - firstChild) * label) >>> 16)
-      while (labels[node] > label && node > firstChild) node--
-      while (labels[node] < label && node + 1 < childEnd) node++
-      if (labels[node] !== label) break
-      if (nodeValues[node] > 0) {
-        storedValue = nodeValues[node]
+      let nodeLabel = labels[node]
+      while (nodeLabel > label && node > firstChild) nodeLabel = labels[--node]
+      while (nodeLabel < label && ++node < childEnd) nodeLabel = labels[node]
+      if (nodeLabel !== label) break
+      const nodeValue = nodeValues[node]
+      if (nodeValue > 0) {
+        storedValue = nodeValue
         endOffset = offset + 1
       }
     }
 
+    limitOffset = length
+    if (storedValue > VALUE_MASK) {
+      endOffset = startOffset + (storedValue >>> FIRST_LENGTH_SHIFT)
+      const secondLength = (storedValue >>> SECOND_LENGTH_SHIFT) & LENGTH_MASK
+      if (secondLength > 0) limitOffset = endOffset + secondLength
+      const token = text.slice(startOffset, endOffset)
+      storedValue = nodeValues[findNode(trie, token)]
+    }
     if (storedValue > 0) {
       if (matchedOffset < startOffset) {
         values[spanCount++] = UNMATCHED

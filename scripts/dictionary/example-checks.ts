@@ -4,7 +4,11 @@ import { type Dictionary, getWords, type Token } from '@/core'
 import type { SentenceRecord } from '@/core/dictionary/word-records'
 
 import { groupBy } from './collections'
-import { formatSentencePinyin, segmentExample } from './example-pinyin'
+import {
+  type ExampleToken,
+  formatSentencePinyin,
+  segmentExample,
+} from './example-pinyin'
 import {
   type DataLine,
   parseWordField,
@@ -15,7 +19,7 @@ import {
 export type ExampleSentence = SentenceRecord & {
   location: string
   headword: string
-  tokens: Token[]
+  tokens: ExampleToken[]
   /** The token of the word that the sentence was written for. */
   wordToken: Token | undefined
 }

@@ -7,6 +7,11 @@ import {
 } from '@/core'
 import { formatPinyinWord } from '@/core/text/pinyin-format'
 
+export type ExampleToken = Token & {
+  /** The capitalized reading that an override gives a name, such as `Wang2`. */
+  namePinyin?: string
+}
+
 const OVERRIDE = /^([^#=\s]+)(?:#(\d+))?\s*=\s*(.+)$/
 
 /** Full-width punctuation, and its Latin form with the spaces around it. */
@@ -34,7 +39,7 @@ function parseOverride(
   sentence: string,
   override: string,
   reportCause: (cause: string) => void,
-): Token[] {
+): ExampleToken[] {
   const match = OVERRIDE.exec(override)
   if (!match) {
     reportCause(`override "${override}" is not word=pinyin or word#n=pinyin`)
@@ -65,6 +70,7 @@ function parseOverride(
     pinyin,
     hskNew: word.hskNew,
     hskOld: word.hskOld,
+    namePinyin: reading === pinyin ? undefined : reading,
   }))
 }
 
@@ -87,7 +93,7 @@ export function segmentExample(
   sentence: string,
   overrideField: string,
   reportCause: (cause: string) => void,
-): Token[] {
+): ExampleToken[] {
   const contextTokens = segmentText(dictionary, sentence)
   if (overrideField === '') return contextTokens
 
@@ -108,7 +114,7 @@ export function segmentExample(
         ) ?? token,
     )
 
-  const tokens: Token[] = []
+  const tokens: ExampleToken[] = []
   let offset = 0
   for (const token of pinnedTokens) {
     if (token.startOffset < offset) {
@@ -142,13 +148,14 @@ function formatPunctuation(text: string): string {
 export function formatSentencePinyin(
   dictionary: Dictionary,
   sentence: string,
-  tokens: Token[],
+  tokens: ExampleToken[],
 ): string {
   let pinyin = ''
   let offset = 0
-  for (const { startOffset, endOffset, entryId } of tokens) {
+  for (const { startOffset, endOffset, entryId, namePinyin } of tokens) {
     pinyin += formatPunctuation(sentence.slice(offset, startOffset)) || ' '
-    pinyin += entryId === null ? '' : formatWord(dictionary, entryId)
+    if (namePinyin) pinyin += formatPinyinWord(namePinyin)
+    else if (entryId !== null) pinyin += formatWord(dictionary, entryId)
     offset = endOffset
   }
   return (pinyin + formatPunctuation(sentence.slice(offset)))

@@ -44,7 +44,10 @@ export function selectExamples(
     if (wordToken) attachExample(wordToken, index)
   }
   for (const index of indexes) {
-    for (const token of sentences[index].tokens) attachExample(token, index)
+    for (const token of sentences[index].tokens) {
+      // The surname 张 does not illustrate the measure word.
+      if (!token.namePinyin) attachExample(token, index)
+    }
   }
   return examplesByWordId
 }

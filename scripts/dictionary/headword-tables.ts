@@ -3,6 +3,7 @@ import { CLAUSE_DELIMITERS } from '@/core/dictionary/regional-words'
 import { containsHan } from '@/core/text/han'
 
 import type { Lexicon } from './lexicon'
+import { addOverlaps } from './overlaps'
 import { readDataLines, type ReportFault } from './source-files'
 import { buildListTable, buildTrie } from './table-builders'
 import { getLowestLevel, NO_LEVEL } from './words'
@@ -56,17 +57,17 @@ export function buildHeadwordTables(
       lexicon.words.length + index,
     ]),
   )
+  const headwordKeys = Array.from(headwords, ([key, [word]]) => ({
+    key,
+    value: homographValues.get(key) ?? getWordIndex(word),
+    isExcluded:
+      !canBeToken(key) ||
+      exclusions.has(key) ||
+      exclusions.has(word.simplified),
+  }))
+  const overlapLines = readDataLines('data/segmentation-overlaps.tsv')
   return {
-    headwords: buildTrie(
-      Array.from(headwords, ([key, [word]]) => ({
-        key,
-        value: homographValues.get(key) ?? getWordIndex(word),
-        isExcluded:
-          !canBeToken(key) ||
-          exclusions.has(key) ||
-          exclusions.has(word.simplified),
-      })),
-    ),
+    headwords: buildTrie(addOverlaps(headwordKeys, overlapLines, reportFault)),
     homographs: buildListTable(
       homographs.map(
         (headword) => headwords.get(headword)?.map(getWordIndex) ?? [],

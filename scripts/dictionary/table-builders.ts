@@ -4,15 +4,22 @@ import type {
   TextTable,
   Trie,
 } from '@/core/dictionary/format'
-import { getLabel } from '@/core/dictionary/trie'
+import {
+  FIRST_LENGTH_SHIFT,
+  getLabel,
+  SECOND_LENGTH_SHIFT,
+} from '@/core/dictionary/trie'
 
 export type Replacements = Map<string, string>
 
 export type TrieKey = {
   key: string
-  value: number
+  /** Null for an overlap that exact lookup must not find. */
+  value: number | null
   /** An excluded key is found by exact lookup, but not by longest matching. */
   isExcluded?: boolean
+  /** Makes the key an overlap, whose first one or two tokens are this long. */
+  tokenLengths?: number[]
 }
 
 /** The range of sorted keys that share their first `depth` code units. */
@@ -38,6 +45,26 @@ export function buildTextTable(texts: string[]): TextTable {
   return { starts: buildListStarts(buffers), items: Buffer.concat(buffers) }
 }
 
+function encodeValue({ value, isExcluded, tokenLengths }: TrieKey): number {
+  const storedValue = value === null ? 0 : value + 1
+  if (!tokenLengths) return isExcluded ? -storedValue : storedValue
+  const [firstLength, secondLength = 0] = tokenLengths
+  return (
+    (firstLength << FIRST_LENGTH_SHIFT) |
+    (secondLength << SECOND_LENGTH_SHIFT) |
+    storedValue
+  )
+}
+
+function compareLabels(left: TrieNode, right: TrieNode): number {
+  return getLabel(left.codeUnit) - getLabel(right.codeUnit)
+}
+
+/** Keeps the common characters' nodes together, for the processor's cache. */
+function compareKeyCounts(left: TrieNode, right: TrieNode): number {
+  return right.end - right.start - (left.end - left.start)
+}
+
 /** Keys must be unique and not empty. core/dictionary/trie.ts has the layout. */
 export function buildTrie(unsortedKeys: TrieKey[]): Trie {
   const keys = [...unsortedKeys].sort((left, right) =>
@@ -52,12 +79,8 @@ export function buildTrie(unsortedKeys: TrieKey[]): Trie {
 
   for (const { depth, start, end } of nodes) {
     let index = start
-    if (keys[index]?.key.length === depth) {
-      const { value, isExcluded } = keys[index++]
-      values.push(isExcluded ? -(value + 1) : value + 1)
-    } else {
-      values.push(0)
-    }
+    const hasKey = keys[index]?.key.length === depth
+    values.push(hasKey ? encodeValue(keys[index++]) : 0)
     childStarts.push(nodes.length)
     const children: TrieNode[] = []
     while (index < end) {
@@ -73,9 +96,7 @@ export function buildTrie(unsortedKeys: TrieKey[]): Trie {
         end: index,
       })
     }
-    children.sort(
-      (left, right) => getLabel(left.codeUnit) - getLabel(right.codeUnit),
-    )
+    children.sort(depth === 0 ? compareKeyCounts : compareLabels)
     for (const child of children) {
       if (depth === 0) rootChildren[child.codeUnit] = nodes.length
       nodes.push(child)

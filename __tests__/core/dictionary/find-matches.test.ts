@@ -16,16 +16,19 @@ describe('findMatches', () => {
 
   it('offers every headword that covers the character', () => {
     expect(getMatchTexts('研究生命起源', 2)).toEqual([
-      '研究生',
       '生命',
-      '研',
-      '究',
+      '研究生',
       '生',
+      '命',
     ])
   })
 
   it('offers a headword that segmentation excludes', () => {
     expect(getMatchTexts('说中文', 0)).toEqual(['说', '说中'])
+  })
+
+  it('offers a headword that an overlap splits', () => {
+    expect(getMatchTexts('十分钟', 0)).toEqual(['十', '十分'])
   })
 
   it('starts with the token as segmentation reads it', () => {

@@ -22,7 +22,8 @@ describe('segmentText', () => {
     ['我会说中文', '我/会/说/中文'],
     ['我會說中文', '我/會/說/中文'],
     ['我家的猫', '我/家/的/猫'],
-    ['研究生命起源', '研究生/命/起源'],
+    ['研究生毕业', '研究生/毕业'],
+    ['最美的季节', '最/美/的/季节'],
     ['中华人民共和国成立', '中华人民共和国/成立'],
     ['𩽾𩾌很贵', '𩽾𩾌/很/贵'],
     ['Hello, 世界! 110 次', '世界/次'],
@@ -30,6 +31,33 @@ describe('segmentText', () => {
     ['NBA股东', '股东'],
   ])('splits %s into %s', (text, expected) => {
     expect(splitText(text).join('/')).toBe(expected)
+  })
+
+  it.each([
+    '十/分钟',
+    '十/分鐘',
+    '十分/重要',
+    '共同/的/话题',
+    '共同/的/話題',
+    '把/手机/给/我',
+    '门/的/把手',
+    '老师/说/明天/考试',
+    '我/不/知道',
+    '她/走/过来',
+    '兩/個/人',
+    '保护/个人/财产',
+    '不/同意',
+    '不同/意见',
+  ])('resolves the overlapping headwords of %s', (expected) => {
+    expect(splitText(expected.replaceAll('/', '')).join('/')).toBe(expected)
+  })
+
+  it('segments a long text like the sentences that it repeats', () => {
+    const sentence = '他说明天得走过来。'
+
+    expect(splitText(sentence.repeat(500))).toEqual(
+      Array(500).fill(splitText(sentence)).flat(),
+    )
   })
 
   it.each(['T恤', '卡拉OK', '网红', '自拍', '新冠', '你好'])(
