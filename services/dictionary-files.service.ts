@@ -4,7 +4,6 @@ import { Directory, File, Paths } from 'expo-file-system'
 
 import bundledDictionary from '@/assets/generated/dictionary.dict'
 import bundledManifest from '@/assets/generated/dictionary.json'
-import { APP_GROUP } from '@/constants/app'
 import type { DictionaryFiles } from '@/core/dictionary-update/dictionary-files'
 import { DOWNLOAD_DIRECTORY_NAME } from '@/core/dictionary-update/file-names'
 
@@ -14,10 +13,8 @@ export function getBundledDictionaryAsset(): Asset {
   return Asset.fromModule(bundledDictionary)
 }
 
-/** On iOS it is in the app group, where the Safari extension reads it too. */
 function getDownloadDirectory(): Directory {
-  const rootDirectory = Paths.appleSharedContainers[APP_GROUP] ?? Paths.document
-  return new Directory(rootDirectory, DOWNLOAD_DIRECTORY_NAME)
+  return new Directory(Paths.document, DOWNLOAD_DIRECTORY_NAME)
 }
 
 function getFile(fileName: string): File {

@@ -12,7 +12,8 @@ import { createStoreBilling } from '@/services/billing.service'
 const path = '/settings'
 
 async function toggleSwitch(name: string) {
-  const control = screen.getByRole('switch', { name })
+  // A query by role does not recognize Android's native switch.
+  const control = screen.getByLabelText(name)
   const isOn = control.props.value ?? control.props.on
   await act(async () => fireEvent(control, 'valueChange', !isOn))
 }

@@ -47,7 +47,7 @@ function AnnotatedWord({ word }: { word: SampleWord }): ReactElement {
   )
 }
 
-/** It has room for Pinyin, so a change never moves the switches below it. */
+/** Reserves a line for Pinyin, so that turning it on does not move the switch. */
 export function SampleSentence(props: { words: SampleWord[] }): ReactElement {
   const { t } = useTranslation()
   const sentence = props.words.map((word) => word.displayText).join('')

@@ -78,6 +78,18 @@ test('shows a cached translation offline', async ({ app, context }) => {
   await expect(app.popup).toContainText('[fr] night market')
 })
 
+test('keeps the translation with a saved word', async ({ app }) => {
+  await openSiteWithLanguage(app, 'fr')
+  await app.lookUp('夜市')
+  await waitForSheet(app.popup)
+
+  await app.getButton('Save').click()
+
+  await expect
+    .poll(() => app.readRecords('savedWord:'))
+    .toMatchObject([{ translation: '[fr] night market' }])
+})
+
 test('lays out an Arabic translation from right to left', async ({ app }) => {
   await openSiteWithLanguage(app, 'ar')
 
