@@ -138,7 +138,8 @@ export function SwitchRow({
   return (
     <Row {...labelProps}>
       <Switch
-        aria-label={labelProps.label}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={labelProps.label}
         value={value}
         onToggle={onChange}
         trackColor={{ false: colors.track, true: colors.accent }}

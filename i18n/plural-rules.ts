@@ -1,0 +1,16 @@
+// Hermes has no Intl.PluralRules. FormatJS advises the forced polyfill there,
+// because its feature detection is slow on Android.
+import '@formatjs/intl-pluralrules/polyfill-force.js'
+import '@formatjs/intl-pluralrules/locale-data/en.js'
+import '@formatjs/intl-pluralrules/locale-data/de.js'
+import '@formatjs/intl-pluralrules/locale-data/es.js'
+import '@formatjs/intl-pluralrules/locale-data/fr.js'
+import '@formatjs/intl-pluralrules/locale-data/id.js'
+import '@formatjs/intl-pluralrules/locale-data/it.js'
+import '@formatjs/intl-pluralrules/locale-data/ja.js'
+import '@formatjs/intl-pluralrules/locale-data/ko.js'
+import '@formatjs/intl-pluralrules/locale-data/pt.js'
+import '@formatjs/intl-pluralrules/locale-data/ru.js'
+import '@formatjs/intl-pluralrules/locale-data/th.js'
+import '@formatjs/intl-pluralrules/locale-data/vi.js'
+import '@formatjs/intl-pluralrules/locale-data/zh.js'
