@@ -9,11 +9,12 @@ const coreProject = {
   displayName: 'core',
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
   transform: {
-    '\\.ts$': [
+    '\\.[jt]s$': [
       'babel-jest',
       { configFile: false, presets: ['babel-preset-expo'] },
     ],
   },
+  transformIgnorePatterns: ['/node_modules/(?!@formatjs)'],
 }
 
 /** Packages that publish untranspiled or ES module code. */
