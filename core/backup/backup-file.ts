@@ -34,6 +34,10 @@ const bodySchema = z.object({
   sections: z.record(z.string(), z.unknown()),
 })
 
+/** The store does not fit in a file that `readBackupFile` accepts. */
+export class BackupTooLargeError extends Error {}
+
+/** Rejects with `BackupTooLargeError`, so that every backup can be restored. */
 export async function createBackupText(
   storage: RecordStorage,
 ): Promise<string> {
@@ -44,12 +48,19 @@ export async function createBackupText(
     )
   }
   // `format` comes first, so that a truncated file is still recognized.
-  return JSON.stringify({
+  const text = JSON.stringify({
     format: FORMAT_NAME,
     schemaVersion: SCHEMA_VERSION,
     createdAt: new Date().toISOString(),
     sections,
   })
+  const byteCount = new TextEncoder().encode(text).length
+  if (byteCount > MAX_BACKUP_BYTES) {
+    throw new BackupTooLargeError(
+      `Backup is too large: expected at most ${MAX_BACKUP_BYTES} bytes, received ${byteCount}`,
+    )
+  }
+  return text
 }
 
 /** Returns null if any record is invalid. An older file may lack the section. */

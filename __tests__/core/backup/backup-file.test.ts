@@ -1,4 +1,5 @@
 import {
+  BackupTooLargeError,
   createBackupText,
   parseBackupText,
   readBackupFile,
@@ -26,6 +27,17 @@ describe('createBackupText', () => {
     const text = await createBackupText(createSeededStorage(PREMIUM_RECORDS))
 
     expect(text).not.toMatch(/entitlement|premium|OK1/)
+  })
+
+  it('refuses a backup of over 50 MB in UTF-8', async () => {
+    const storage = createSeededStorage({
+      [`savedWord:${savedWord.entryId}`]: {
+        ...savedWord,
+        contextSentence: '学'.repeat(17 * 1024 * 1024),
+      },
+    })
+
+    await expect(createBackupText(storage)).rejects.toThrow(BackupTooLargeError)
   })
 
   it('writes a restorable file from a store with unreadable records', async () => {
