@@ -11,6 +11,7 @@ import type {
   LookupMessage,
   PageMessage,
 } from '../protocol/page-messages'
+import { createPageHighlights } from './page-highlights'
 import { createPartCollector } from './part-collector'
 import type { PopupSession } from './popup-session'
 import type { ReaderController } from './reader-controller'
@@ -73,6 +74,7 @@ export function createPageSession({
 }: Options): PageSession {
   const contentParts = createPartCollector<ContentMessage>()
   const articleParts = createPartCollector<ArticleMessage>()
+  const highlights = createPageHighlights(port.sendMessage)
   const loadCount = createObservable(0)
   let lastRequestId = 0
 
@@ -91,12 +93,7 @@ export function createPageSession({
     options: { isCounted: boolean },
   ): Promise<void> {
     const { requestId, contextSentence, linkUrl } = message
-    const setHighlight = (range: TextRange | null): void =>
-      port.sendMessage(
-        range
-          ? { type: 'highlightLookup', requestId, range }
-          : { type: 'clearHighlight', kind: 'lookup' },
-      )
+    const setHighlight = highlights.createLookupSetter(requestId)
     const sourceUrl = port.getSourceUrl()
     const origin = { sourceUrl, contextSentence, linkUrl, setHighlight }
     return popup.openLookup(message, origin, options)
@@ -148,12 +145,7 @@ export function createPageSession({
         ...parts[parts.length - 1],
         text: text.slice(0, MAX_CONTENT_LENGTH),
         sourceUrl: port.getSourceUrl(),
-        setHighlight: (kind, range) =>
-          port.sendMessage(
-            range
-              ? { type: 'highlightContent', requestId, kind, range }
-              : { type: 'clearHighlight', kind },
-          ),
+        setHighlight: highlights.createContentSetter(requestId),
       }
     },
 

@@ -101,6 +101,11 @@ export function createPrestudySession({
     updateWords([word], { isSaved: false })
   }
 
+  function clearHighlight(): void {
+    const state = getState()
+    if (state.status === 'ready') state.content.setHighlight('lookup', null)
+  }
+
   function reportSaveFailure(): void {
     onNotice({ type: 'saveFailed' })
   }
@@ -110,6 +115,7 @@ export function createPrestudySession({
     subscribe,
 
     async open() {
+      clearHighlight()
       const loadingState: PrestudyState = { status: 'loading' }
       setState(loadingState)
       const loadedState = await loadState().catch((): PrestudyState => ({
@@ -119,9 +125,8 @@ export function createPrestudySession({
     },
 
     close() {
-      const state = getState()
-      if (state.status === 'ready') state.content.setHighlight('lookup', null)
-      if (state.status !== 'closed') setState({ status: 'closed' })
+      clearHighlight()
+      if (getState().status !== 'closed') setState({ status: 'closed' })
     },
 
     revealWord({ firstRange }) {
