@@ -49,7 +49,7 @@ export class Annotator {
   }
 
   addDocument(page: Document): void {
-    this.textTracker.addDocument(page)
+    this.textTracker.addRoot(page)
     this.viewport.detectVisibleTargets()
   }
 

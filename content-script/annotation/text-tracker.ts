@@ -3,6 +3,7 @@ import { unregisterReplacement } from '../dom/source-text'
 import { throttle } from '../timing'
 import { divideLongText } from './long-text'
 import { restoreIfCopied } from './own-elements'
+import { ShadowRootWatcher } from './shadow-root-watcher'
 import { TextGroup } from './text-group'
 import {
   canAnnotate,
@@ -39,6 +40,9 @@ export class TextTracker {
   private readonly observer = new MutationObserver((records) =>
     this.handleMutations(records),
   )
+  private readonly shadowRootWatcher = new ShadowRootWatcher((root) =>
+    this.addRoot(root),
+  )
   // Grouping mounts long text. Without a timer in between, a page's observer
   // that undoes the mount would loop with ours and freeze the page.
   private readonly scheduleGrouping = throttle(
@@ -48,10 +52,10 @@ export class TextTracker {
 
   constructor(private readonly options: TextTrackerOptions) {}
 
-  addDocument(page: Document): void {
+  addRoot(root: Document | ShadowRoot): void {
     this.writeUnobserved(() => {
-      this.observer.observe(page, OBSERVER_OPTIONS)
-      this.scanSubtree(page)
+      this.observer.observe(root, OBSERVER_OPTIONS)
+      this.scanSubtree(root)
       this.removeBrokenGroups()
       this.groupChangedContainers()
     })
@@ -74,6 +78,7 @@ export class TextTracker {
       this.groups.forEach((group) => this.removeGroup(group)),
     )
     this.observer.disconnect()
+    this.shadowRootWatcher.stop()
     this.changedContainers.clear()
   }
 
@@ -118,7 +123,10 @@ export class TextTracker {
 
   private scanSubtree(root: TextContainer): void {
     for (const container of walkContainers(root)) {
-      if (isElement(container)) restoreIfCopied(container)
+      if (isElement(container)) {
+        restoreIfCopied(container)
+        this.shadowRootWatcher.addElement(container)
+      }
       if (isShadowRoot(container)) {
         this.observer.observe(container, OBSERVER_OPTIONS)
       }

@@ -1,6 +1,7 @@
 import { isElement } from '../dom/nodes'
 import { getDistance, type Point } from '../dom/text-geometry'
 import { debounce } from '../timing'
+import { getSelectedRange } from './selected-range'
 
 const MAX_TAP_MOVEMENT = 10
 const MAX_TAP_DURATION_MS = 500
@@ -43,13 +44,17 @@ export function listenForGestures(
 ): void {
   /** The last press, until it ends as a tap. */
   let press: PointerEvent | null = null
+  /** The document or shadow root of the last press. */
+  let pressedRoot: Node = page
   let wasReleasedAsTap = false
   const reportedSelections = new Set<string>()
 
   function handlePointerDown(event: PointerEvent): void {
     if (!event.isTrusted) return
-    const isInsideUi = uiElement && event.composedPath().includes(uiElement)
+    const path = getEventPath(event)
+    const isInsideUi = uiElement && path.includes(uiElement)
     press = isInsideUi ? null : event
+    pressedRoot = path[0]?.getRootNode() ?? page
     wasReleasedAsTap = false
     reportedSelections.clear()
     // iOS sends a click for plain text only if `body` has a click listener.
@@ -71,9 +76,8 @@ export function listenForGestures(
   // `selectionchange` is trusted even when a script caused it. A selection
   // therefore counts only at the user's last press, and only once.
   function handleSelectionChange(): void {
-    const selection = page.getSelection()
-    if (!press || !selection || selection.isCollapsed) return
-    const range = selection.getRangeAt(0)
+    const range = getSelectedRange(pressedRoot)
+    if (!press || !range || range.collapsed) return
     const text = range.toString()
     const distance = getDistance(getEventPoint(press), range.getClientRects())
     if (distance > MAX_SELECTION_DISTANCE || reportedSelections.has(text)) {

@@ -58,6 +58,14 @@ test('looks up a selection across inline elements', async ({ harness }) => {
   await harness.expectHighlight('习中文')
 })
 
+test('looks up a selection in nested shadow roots', async ({ harness }) => {
+  await harness.openPage(`<div><template shadowrootmode="open">
+    <div><template shadowrootmode="open"><p>我们学习中文</p></template></div>
+  </template></div>`)
+  await dragAcross(harness, '习', '文')
+  await harness.expectHighlight('习中文')
+})
+
 test('looks up the original of selected, converted text', async ({
   harness,
 }) => {

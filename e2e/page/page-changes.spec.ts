@@ -73,6 +73,25 @@ for (const [name, markup] of [
   })
 }
 
+for (const tagName of ['news-card', 'div']) {
+  test(`annotates a shadow root that a ${tagName} gets later`, async ({
+    harness,
+  }) => {
+    await harness.openPage(
+      `<p>我们</p><${tagName} id="host"></${tagName}>`,
+      PINYIN,
+    )
+    await harness.expectReadings(['wǒmen'])
+    await harness.evaluate(() =>
+      document
+        .querySelector('#host')!
+        .attachShadow({ mode: 'open' })
+        .append('学习'),
+    )
+    await harness.expectReadings(['wǒmen', 'xuéxí'])
+  })
+}
+
 test('annotates the body that a client-side navigation swaps in', async ({
   harness,
 }) => {
