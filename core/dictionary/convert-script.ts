@@ -1,4 +1,11 @@
 import type { ChineseScript } from '../settings/settings-schema'
+import {
+  INVISIBLE_CHARACTER,
+  listVisibleOffsets,
+  removeInvisibleCharacters,
+} from '../text/invisible-characters'
+import { findClauseEnd, findClauseStart } from './clauses'
+import { type ConvertedPart, splitByCodeUnit } from './converted-parts'
 import { isWrittenIn } from './detect-script'
 import type { Dictionary, ReplacementMap } from './format'
 import { findRegionalWords } from './regional-words'
@@ -8,8 +15,11 @@ import type { Token } from './types'
 
 export type ConvertedToken = { displayText: string; pinyin: string }
 
-/** Unless `isRegional`, `output` has one character for each one in `source`. */
-type ConvertedPart = { source: string; output: string; isRegional: boolean }
+type Conversion = {
+  dictionary: Dictionary
+  script: ChineseScript
+  formMaps: ReplacementMap[]
+}
 
 /**
  * The maps to apply in order. Text that is in the target script already skips
@@ -34,12 +44,10 @@ function getFormMaps(
     : [dictionary.traditionalForms, variants]
 }
 
-function convertParts(
-  dictionary: Dictionary,
+function convertVisibleText(
+  { dictionary, script, formMaps }: Conversion,
   text: string,
-  script: ChineseScript,
 ): ConvertedPart[] {
-  const formMaps = getFormMaps(dictionary, text, script)
   const convertForms = (source: string): ConvertedPart => ({
     source,
     output: formMaps.reduce(
@@ -68,6 +76,46 @@ function convertParts(
   return parts
 }
 
+/** Matches words across the invisible characters of `clause`, and keeps them. */
+function convertIrregularClause(
+  conversion: Conversion,
+  clause: string,
+): ConvertedPart[] {
+  const parts = splitByCodeUnit([
+    { source: clause, output: clause, isRegional: false },
+  ])
+  const visibleParts = splitByCodeUnit(
+    convertVisibleText(conversion, removeInvisibleCharacters(clause)),
+  )
+  listVisibleOffsets(clause).forEach((offset, index) => {
+    parts[offset] = visibleParts[index]
+  })
+  return parts
+}
+
+function convertParts(
+  dictionary: Dictionary,
+  text: string,
+  script: ChineseScript,
+): ConvertedPart[] {
+  const formMaps = getFormMaps(dictionary, text, script)
+  const conversion = { dictionary, script, formMaps }
+  const partLists: ConvertedPart[][] = []
+  let offset = 0
+  for (const { index } of text.matchAll(INVISIBLE_CHARACTER)) {
+    if (index < offset) continue
+    const clauseStart = findClauseStart(text, index)
+    const clauseEnd = findClauseEnd(text, index)
+    partLists.push(
+      convertVisibleText(conversion, text.slice(offset, clauseStart)),
+      convertIrregularClause(conversion, text.slice(clauseStart, clauseEnd)),
+    )
+    offset = clauseEnd
+  }
+  partLists.push(convertVisibleText(conversion, text.slice(offset)))
+  return partLists.flat()
+}
+
 /**
  * Converts `text` from any script to `script`: first the region's vocabulary,
  * then phrases and characters.
@@ -83,31 +131,6 @@ export function convertScript(
 }
 
 /**
- * The output for each code unit of the part's source. The last character takes
- * what remains of a longer output.
- */
-function alignCharacters(source: string, output: string): string[] {
-  const sourceCharacters = Array.from(source)
-  const outputCharacters = Array.from(output)
-  return sourceCharacters.flatMap((character, index) => {
-    const end = index === sourceCharacters.length - 1 ? undefined : index + 1
-    const aligned = outputCharacters.slice(index, end).join('')
-    return character.length === 1 ? [aligned] : [aligned, '']
-  })
-}
-
-/** The dots in a name such as 克里斯托弗·诺兰 are outside every token. */
-function alignOutput({ source, output }: ConvertedPart): string[] {
-  const sourceNames = source.split(/(·)/)
-  const outputNames = output.split(/(·)/)
-  return sourceNames.length === outputNames.length
-    ? sourceNames.flatMap((name, index) =>
-        alignCharacters(name, outputNames[index]),
-      )
-    : alignCharacters(source, output)
-}
-
-/**
  * What each of `tokens`, the result of `segmentText(text)`, becomes in
  * `convertScript(text)`. A regional word gets its own Pinyin.
  */
@@ -117,14 +140,13 @@ export function convertTokens(
   tokens: Token[],
   script: ChineseScript,
 ): ConvertedToken[] {
-  const parts = convertParts(dictionary, text, script)
-  const outputByOffset = parts.flatMap(alignOutput)
-  const isRegionalByOffset = parts.flatMap((part) =>
-    new Array<boolean>(part.source.length).fill(part.isRegional),
-  )
+  const parts = splitByCodeUnit(convertParts(dictionary, text, script))
   return tokens.map(({ startOffset, endOffset, pinyin }) => {
-    const displayText = outputByOffset.slice(startOffset, endOffset).join('')
-    if (!isRegionalByOffset[startOffset]) return { displayText, pinyin }
+    const displayText = parts
+      .slice(startOffset, endOffset)
+      .map((part) => part.output)
+      .join('')
+    if (!parts[startOffset].isRegional) return { displayText, pinyin }
     const displayTokens = segmentText(dictionary, displayText)
     return {
       displayText,

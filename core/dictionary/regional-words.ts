@@ -1,3 +1,4 @@
+import { findClauseEnd, findClauseStart } from './clauses'
 import type { Dictionary, ReplacementMap } from './format'
 import { findValue, hasPrefix, matchKeys, UNMATCHED } from './trie'
 
@@ -5,21 +6,6 @@ export type RegionalWord = {
   startOffset: number
   endOffset: number
   value: number
-}
-
-/** No token contains one of these, so a clause can be segmented on its own. */
-export const CLAUSE_DELIMITERS = '，。、；：！？\n'
-
-function findClauseStart(text: string, offset: number): number {
-  let start = offset
-  while (start > 0 && !CLAUSE_DELIMITERS.includes(text[start - 1])) start--
-  return start
-}
-
-function findClauseEnd(text: string, offset: number): number {
-  let end = offset
-  while (end < text.length && !CLAUSE_DELIMITERS.includes(text[end])) end++
-  return end
 }
 
 /** The longest key from the boundary at `startIndex` to a later boundary. */

@@ -1,4 +1,5 @@
 import { containsHan } from '../text/han'
+import { trimPunctuation } from '../text/search-query'
 import type { Dictionary } from './format'
 import { findWordIndexes, normalizeHeadword } from './lookup'
 import { searchEnglish } from './search-english'
@@ -12,8 +13,12 @@ const MAX_QUERY_LENGTH = 200
 /** For a query such as "long", which is both English and Pinyin. */
 const PROMOTED_ENGLISH_COUNT = 2
 
+function normalizeQuery(dictionary: Dictionary, query: string): string {
+  return trimPunctuation(normalizeHeadword(dictionary, query))
+}
+
 function getQueryHeadword(dictionary: Dictionary, query: string): string {
-  return normalizeHeadword(dictionary, query).replace(/\s/g, '')
+  return normalizeQuery(dictionary, query).replace(/\s/g, '')
 }
 
 function searchHanzi(dictionary: Dictionary, headword: string): number[] {
@@ -58,11 +63,7 @@ function searchWordIndexes(
   if (query.length > MAX_QUERY_LENGTH || maxResultCount < 1) return []
   const wordIndexes = containsHan(query)
     ? searchHanzi(dictionary, getQueryHeadword(dictionary, query))
-    : searchLatin(
-        dictionary,
-        normalizeHeadword(dictionary, query),
-        maxResultCount,
-      )
+    : searchLatin(dictionary, normalizeQuery(dictionary, query), maxResultCount)
   return Array.from(new Set(wordIndexes)).slice(0, maxResultCount)
 }
 

@@ -1,5 +1,6 @@
 // The extension's page bundle imports this module, so it must not import zod.
 import { createFailure, createSuccess, type Result } from '../result'
+import { removeInvisibleCharacters } from '../text/invisible-characters'
 import type { Folder } from './schemas'
 
 /** "All" is a view over every word: no word has this `folderId`. */
@@ -35,7 +36,11 @@ export function isSystemFolderId(folderId: string): boolean {
 /** Two names are duplicates when their folded forms are equal. */
 export function foldFolderName(name: string): string {
   // Upper-casing first also folds ß to ss and final sigma to sigma.
-  return name.normalize('NFKC').toUpperCase().toLowerCase()
+  return removeInvisibleCharacters(name)
+    .normalize('NFKC')
+    .trim()
+    .toUpperCase()
+    .toLowerCase()
 }
 
 /** Returns the name to store: trimmed, with each run of whitespace as one space. */
@@ -44,11 +49,12 @@ export function validateFolderName(
   existingNames: string[],
 ): Result<string, FolderNameError> {
   const trimmedName = name.trim().replace(/\s+/g, ' ')
-  if (trimmedName === '') return createFailure('empty')
+  const foldedName = foldFolderName(trimmedName)
+  if (foldedName === '') return createFailure('empty')
   if ([...trimmedName].length > MAX_FOLDER_NAME_LENGTH) {
     return createFailure('tooLong')
   }
-  return existingNames.map(foldFolderName).includes(foldFolderName(trimmedName))
+  return existingNames.map(foldFolderName).includes(foldedName)
     ? createFailure('duplicate')
     : createSuccess(trimmedName)
 }

@@ -1,4 +1,6 @@
+import { removeInvisibleCharacters } from '../text/invisible-characters'
 import { createPinyinMatcher } from '../text/pinyin-query'
+import { trimPunctuation } from '../text/search-query'
 import type { WordSnapshot } from './schemas'
 
 /**
@@ -9,13 +11,13 @@ export function filterWords<Word extends WordSnapshot>(
   words: Word[],
   query: string,
 ): Word[] {
-  const matchesPinyin = createPinyinMatcher(query)
+  const plainQuery = trimPunctuation(
+    removeInvisibleCharacters(query).normalize('NFKC'),
+  )
+  const matchesPinyin = createPinyinMatcher(plainQuery)
   if (matchesPinyin) return words.filter(({ pinyin }) => matchesPinyin(pinyin))
 
-  const text = query
-    .normalize('NFKC')
-    .replace(/[\s\u200b]/g, '')
-    .toUpperCase()
+  const text = plainQuery.replace(/\s/g, '').toUpperCase()
   if (text === '') return words
   const containsText = (form: string): boolean =>
     form.toUpperCase().includes(text)

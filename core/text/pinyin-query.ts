@@ -26,7 +26,12 @@ function getLetterPattern(letter: string, previous: string): string {
 function getCharacterPattern(character: string, previous: string): string {
   if (character === ' ') return SYLLABLE_BREAK
   if (character === '0') return '5'
-  if (/[1-5]/.test(character)) return character
+  if (/[1-5]/.test(character)) {
+    // The tone of `na3 r5` is also typed after the suffix, as in nar3.
+    return previous === 'r'
+      ? `(?:${character}|(?<=${character} r)5)`
+      : character
+  }
   const tone = TONE_MARKS.indexOf(character) + 1
   if (tone > 0) return `(?=[a-z:]*${tone})`
   const optionalBreak = previous.trim() === '' ? '' : `(?:${SYLLABLE_BREAK})?`

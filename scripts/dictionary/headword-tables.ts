@@ -1,5 +1,5 @@
+import { CLAUSE_DELIMITERS } from '@/core/dictionary/clauses'
 import type { DictionaryTables } from '@/core/dictionary/format'
-import { CLAUSE_DELIMITERS } from '@/core/dictionary/regional-words'
 import { containsHan } from '@/core/text/han'
 
 import type { Lexicon } from './lexicon'

@@ -29,6 +29,17 @@ describe('convertScript', () => {
     expect(convertScript(dictionary, text, 'tradTW')).toBe(expected)
   })
 
+  it.each([
+    ['头\u200b发', '頭\u200b髮'],
+    ['发现，软\u200b件，头\u00ad发。', '發現，軟\u200b體，頭\u00ad髮。'],
+    ['\ufeff𩽾头\u{e0100}发❤\ufe0f', '\ufeff鮟頭\u{e0100}髮❤\ufe0f'],
+  ])(
+    'matches words across the invisible characters of %j',
+    (text, expected) => {
+      expect(convertScript(dictionary, text, 'tradTW')).toBe(expected)
+    },
+  )
+
   it('replaces regional words only on word boundaries', () => {
     expect(convertScript(dictionary, '多数组员', 'tradTW')).toBe('多數組員')
   })
@@ -51,6 +62,12 @@ describe('convertTokens', () => {
   it('gives a regional word its own Pinyin', () => {
     expect(convertText('软件', 'tradTW')).toEqual([
       { displayText: '軟體', pinyin: 'ruan3 ti3' },
+    ])
+  })
+
+  it('converts a token that contains an invisible character', () => {
+    expect(convertText('软\u200b件', 'tradTW')).toEqual([
+      { displayText: '軟\u200b體', pinyin: 'ruan3 ti3' },
     ])
   })
 

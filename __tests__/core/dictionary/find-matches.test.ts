@@ -57,6 +57,13 @@ describe('findMatches', () => {
     ])
   })
 
+  it.each(['学\u202a习', '学\u2069习'])(
+    'matches across the direction mark in %j',
+    (text) => {
+      expect(getMatchTexts(text, 0)[0]).toBe(text)
+    },
+  )
+
   it.each([-1, 3, 4, 6, NaN])(
     'returns nothing at offset %d, outside Chinese text',
     (offset) => {

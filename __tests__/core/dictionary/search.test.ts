@@ -17,6 +17,8 @@ describe('searchEntries', () => {
     'ｘｕｅｘｉ',
     '学习',
     '學習',
+    '“学习”。',
+    'xuexi.',
     '\ufeff 学 习\u3000',
   ])('puts 学习 first for %j', (query) => {
     expect(searchHeadwords(query)[0]).toBe('学习')

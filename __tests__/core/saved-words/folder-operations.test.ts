@@ -27,6 +27,8 @@ describe('createFolder', () => {
   it.each([
     ['is empty', '', 'empty'],
     ['is only whitespace', ' \u3000\t', 'empty'],
+    ['is only invisible characters', '\u200b \u200e', 'empty'],
+    ['differs only in an invisible character', 'News\u200b', 'duplicate'],
     ['has 41 characters', 'a'.repeat(41), 'tooLong'],
     ['differs only in case', 'news', 'duplicate'],
     ['differs only in width', 'Ｎｅｗｓ', 'duplicate'],

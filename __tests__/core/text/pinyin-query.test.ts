@@ -17,6 +17,8 @@ describe('createPinyinMatcher', () => {
     ['qv', 'qu4'],
     ['xi’an', 'Xi1 an1'],
     ['nǎr', 'na3 r5'],
+    ['nar3', 'na3 r5'],
+    ['nv3er2', 'nu:3 er2'],
     ['ma1ma0', 'ma1 ma5'],
   ])('matches %j to %s', (query, numbered) => {
     expect(createPinyinMatcher(query)(numbered)).toBe(true)
@@ -27,6 +29,7 @@ describe('createPinyinMatcher', () => {
     ['xue3', 'xue2 xi2'],
     ['xuěxi', 'xue2 xi2'],
     ['lv', 'lu4'],
+    ['nar4', 'na3 r5'],
     ["xi'an", 'xian1'],
     ['xi1', 'xian1'],
   ])('does not match %j to %s', (query, numbered) => {
