@@ -1,7 +1,7 @@
 import { INTERFACE_LANGUAGES } from '@/core/settings/languages'
 import { createTranslate } from '@/extension/views/translate'
 import { i18n } from '@/i18n'
-import { loadStringTable } from '@/scripts/extension/string-tables'
+import { getStringTable } from '@/scripts/extension/string-tables'
 
 import { expect, test } from '../support/extension-fixture'
 
@@ -14,9 +14,9 @@ const PLURAL_SUFFIX_PATTERN = /_[a-z]+$/
 
 type Translate = (key: string, values: object) => string
 
-test('formats every string as the app does, in every language', async () => {
+test('formats every string as the app does, in every language', () => {
   for (const language of INTERFACE_LANGUAGES) {
-    const strings = await loadStringTable(language)
+    const strings = getStringTable(language)
     const formatStrings = (translate: Translate) =>
       Object.entries(strings)
         .filter(([key]) => VIEW_KEY_PATTERN.test(key))
@@ -36,9 +36,9 @@ test('formats every string as the app does, in every language', async () => {
   }
 })
 
-test('the manifest’s description fits in every language', async () => {
+test('the manifest’s description fits in every language', () => {
   for (const language of INTERFACE_LANGUAGES) {
-    const strings = await loadStringTable(language)
+    const strings = getStringTable(language)
     expect(
       strings['extension.description'].length,
       language,

@@ -1,8 +1,7 @@
 import type { InterfaceLanguage } from '@/core/settings/languages'
 import type { StringTable } from '@/extension/protocol/background-api'
-import { i18n } from '@/i18n'
-
-type NestedTable = { [key: string]: string | NestedTable }
+import { flattenTable } from '@/i18n/flatten-table'
+import { STRING_TABLES } from '@/i18n/string-tables'
 
 /** Where a browser's `_locales` directories differ from the language tag. */
 const MANIFEST_LOCALES: Partial<Record<InterfaceLanguage, string[]>> = {
@@ -15,25 +14,6 @@ export function getManifestLocales(language: InterfaceLanguage): string[] {
   return MANIFEST_LOCALES[language] ?? [language]
 }
 
-function flattenTable(
-  table: NestedTable = {},
-  prefix = '',
-): [string, string][] {
-  return Object.entries(table).flatMap(([key, value]) =>
-    typeof value === 'string'
-      ? [[prefix + key, value]]
-      : flattenTable(value, `${prefix}${key}.`),
-  )
-}
-
-/** The app's strings in `language`, with English for any that it lacks. */
-export async function loadStringTable(
-  language: InterfaceLanguage,
-): Promise<StringTable> {
-  await i18n.changeLanguage(language)
-  return Object.fromEntries(
-    ['en', language].flatMap((tableLanguage) =>
-      flattenTable(i18n.getResourceBundle(tableLanguage, 'translation')),
-    ),
-  )
+export function getStringTable(language: InterfaceLanguage): StringTable {
+  return flattenTable(STRING_TABLES[language])
 }

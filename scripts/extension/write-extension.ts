@@ -9,7 +9,7 @@ import { type BrowserName, createManifest } from '@/extension/manifest'
 
 import { DICTIONARY_PATH } from '../dictionary/dictionary-file'
 import { escapeNonAscii, PAGE_BUNDLE_OPTIONS } from '../page-bundle'
-import { getManifestLocales, loadStringTable } from './string-tables'
+import { getManifestLocales, getStringTable } from './string-tables'
 import { createTokenCss } from './token-css'
 
 const SCRIPT_ENTRIES = {
@@ -66,7 +66,7 @@ async function generateFiles(
     files[fileName] = escapeNonAscii(await buildBundle(entryPath))
   }
   for (const language of INTERFACE_LANGUAGES) {
-    const strings = await loadStringTable(language)
+    const strings = getStringTable(language)
     files[getStringsFileName(language)] = JSON.stringify(strings)
     for (const locale of getManifestLocales(language)) {
       files[`_locales/${locale}/messages.json`] = JSON.stringify({
