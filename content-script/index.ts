@@ -17,7 +17,7 @@ import {
 
 const SCROLL_DEBOUNCE_MS = 500
 
-export type ContentScriptOptions = {
+type ContentScriptOptions = {
   sendMessage: (message: PageMessage) => void
   /** Set to false where each frame runs an instance of its own. */
   includesFrames?: boolean

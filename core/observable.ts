@@ -4,7 +4,7 @@ export type Observable<State> = {
   subscribe: (listener: () => void) => () => void
 }
 
-export type MutableObservable<State> = Observable<State> & {
+type MutableObservable<State> = Observable<State> & {
   setState: (state: State) => void
 }
 

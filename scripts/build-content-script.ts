@@ -1,7 +1,5 @@
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs'
-import path from 'node:path'
-
 import { buildPageBundle } from './page-bundle'
+import { writeFileAtomically } from './write-file'
 
 const OUTPUT_PATH = 'assets/generated/page-scripts.json'
 const MAX_CONTENT_SCRIPT_BYTES = 40_000
@@ -15,12 +13,10 @@ if (contentScript.length > MAX_CONTENT_SCRIPT_BYTES) {
   )
 }
 
-// Metro may be watching the file, and must never read half of it.
-const temporaryPath = `${OUTPUT_PATH}.${process.pid}.tmp`
-mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true })
-writeFileSync(temporaryPath, JSON.stringify({ contentScript, articleScript }))
-renameSync(temporaryPath, OUTPUT_PATH)
-
+writeFileAtomically(
+  OUTPUT_PATH,
+  JSON.stringify({ contentScript, articleScript }),
+)
 console.log(
   `${OUTPUT_PATH}: contentScript ${contentScript.length} bytes, articleScript ${articleScript.length} bytes`,
 )

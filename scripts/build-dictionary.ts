@@ -1,13 +1,12 @@
 // Compiles the data packages and data/ into the dictionary file and its manifest.
 import { createHash } from 'node:crypto'
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs'
-import path from 'node:path'
 
 import { DICTIONARY_FORMAT_VERSION } from '@/core'
 
 import { compileDictionary } from './dictionary/compile-dictionary'
 import { DICTIONARY_PATH, MANIFEST_PATH } from './dictionary/dictionary-file'
 import { readDataLines } from './dictionary/source-files'
+import { writeFileAtomically } from './write-file'
 
 const MAX_VERSION = 0xffffffff
 
@@ -20,17 +19,6 @@ function readVersion(): number {
     )
   }
   return version
-}
-
-/** A running bundler or server never sees a partly written file. */
-function writeFileAtomically(
-  filePath: string,
-  content: Uint8Array | string,
-): void {
-  const temporaryPath = `${filePath}.${process.pid}.tmp`
-  mkdirSync(path.dirname(filePath), { recursive: true })
-  writeFileSync(temporaryPath, content)
-  renameSync(temporaryPath, filePath)
 }
 
 function writeDictionary(bytes: Uint8Array, version: number): void {

@@ -9,7 +9,7 @@ import type { TrackedPart } from './viewport-tracker'
 /** Everything on the page that decides how a part is drawn. */
 export type PartContext = { text: string; range: TextRange; style: PartStyle }
 
-export type BatchItem = { part: TrackedPart; context: PartContext }
+type BatchItem = { part: TrackedPart; context: PartContext }
 
 /** The parts of one sentence share a text. */
 export type Batch = { items: BatchItem[]; texts: string[] }

@@ -4,7 +4,7 @@ export type Article = { title: string; html: string }
  * What the article script offers to the content script. Both functions consume
  * a copy of the page, and return null when it has no main content.
  */
-export type ArticleParser = {
+type ArticleParser = {
   /** The elements of the copy that hold the headline and the main content. */
   findMainElements: (pageCopy: Document) => Element[] | null
   parseArticle: (pageCopy: Document) => Article | null

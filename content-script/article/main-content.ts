@@ -4,7 +4,7 @@ import { Readability } from '@mozilla/readability'
 const MIN_CONTENT_LENGTH = 60
 const MIN_HEADLINE_LENGTH = 2
 
-export type MainContent = {
+type MainContent = {
   title: string
   headline: Element | null
   body: Element

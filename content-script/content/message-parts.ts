@@ -1,7 +1,7 @@
 import { MAX_PART_LENGTH } from '@/core/protocol/limits'
 import { alignToCodePoint } from '@/core/text/sentences'
 
-export type MessagePart = { text: string; isLastPart: boolean }
+type MessagePart = { text: string; isLastPart: boolean }
 
 export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, alignToCodePoint(text, maxLength))

@@ -23,15 +23,15 @@ export type TranslationResponse = Schemas['TranslationResponse']
 export type VerificationResponse = Schemas['VerificationResponse']
 export type DictionaryManifest = Schemas['DictionaryManifest']
 
-/** For calls that wait for an engine. The server gives up slightly earlier. */
+/** For calls that wait for an engine. The server times out slightly earlier. */
 const ENGINE_TIMEOUT_MS = 15_000
 const DEFAULT_TIMEOUT_MS = 10_000
 
-export interface RequestOptions {
+export type RequestOptions = {
   signal?: AbortSignal
 }
 
-export interface ApiClient {
+export type ApiClient = {
   /** The result's `audioUrl` is absolute. */
   synthesizeSpeech(
     request: SpeechRequest,
@@ -47,7 +47,7 @@ export interface ApiClient {
   getDictionaryDownloadUrl(): string
 }
 
-export interface ApiClientOptions {
+type ApiClientOptions = {
   baseUrl: string
   fetch?: (request: Request) => Promise<Response>
 }

@@ -13,12 +13,12 @@ export type ApiErrorCode =
 
 export type ApiResult<Value> = Result<Value, ApiErrorCode>
 
-interface TextResponse {
+type TextResponse = {
   data?: string
   response: { ok: boolean; status: number }
 }
 
-interface ApiRequest<Value> {
+type ApiRequest<Value> = {
   fetchResponse: (signal: AbortSignal) => Promise<TextResponse>
   responseSchema: ZodType<Value>
   timeoutMs: number

@@ -12,7 +12,7 @@ import { deleteObsoleteFiles } from './installed-dictionary'
 /** The whole file is held in memory. This is about ten times the bundled one. */
 export const MAX_DICTIONARY_SIZE_BYTES = 250_000_000
 
-export type UpdateError =
+type UpdateError =
   | Exclude<DownloadError, 'cancelled'>
   | InstallError
   | 'serverUnreachable'

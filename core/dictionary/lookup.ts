@@ -1,6 +1,6 @@
+import { findPartitionIndex } from '../binary-search'
 import type { Dictionary } from './format'
 import { normalizeText } from './normalize-text'
-import { findPartitionIndex } from './tables'
 import { findValue } from './trie'
 import type { DictEntry, DictWord } from './types'
 import { getWordIndexes, readEntries, readWord } from './words'

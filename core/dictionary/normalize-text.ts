@@ -18,7 +18,7 @@ const IRREGULAR_CHARACTER = new RegExp(
   `[${INVISIBLE_RANGES}${SELECTOR_SURROGATE}${LOOKALIKE_RANGES}]`,
 )
 
-export type NormalizedText = {
+type NormalizedText = {
   text: string
   /** The source offset of each code unit, or null when none has moved. */
   sourceOffsets: number[] | null

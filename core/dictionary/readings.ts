@@ -1,8 +1,8 @@
 // Applies the rules of data/readings.tsv, which choose a homograph's reading
 // from the spans around it.
+import { findSortedIndex } from '../binary-search'
 import { isHanCodePoint } from '../text/han'
 import type { Dictionary } from './format'
-import { findSortedIndex } from './tables'
 import { type Spans, UNMATCHED } from './trie'
 import { getDefaultWordIndex } from './words'
 

@@ -2,7 +2,7 @@ import { findClauseEnd, findClauseStart } from './clauses'
 import type { Dictionary, ReplacementMap } from './format'
 import { findValue, hasPrefix, matchKeys, UNMATCHED } from './trie'
 
-export type RegionalWord = {
+type RegionalWord = {
   startOffset: number
   endOffset: number
   value: number

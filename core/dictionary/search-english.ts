@@ -1,3 +1,4 @@
+import { findPrefixRange, type PrefixRange } from '../binary-search'
 import {
   compareGlossMatches,
   type GlossMatch,
@@ -6,7 +7,7 @@ import {
   STOP_WORDS,
 } from './english-glosses'
 import type { Dictionary } from './format'
-import { findPrefixRange, getList, getText, type PrefixRange } from './tables'
+import { getList, getText } from './tables'
 import type { SearchMatches } from './types'
 import { readWordRecord } from './words'
 

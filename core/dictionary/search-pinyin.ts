@@ -1,6 +1,6 @@
+import { findPrefixRange } from '../binary-search'
 import { createPinyinMatcher, getPinyinKey } from '../text/pinyin-query'
 import type { Dictionary } from './format'
-import { findPrefixRange } from './tables'
 import type { SearchMatches } from './types'
 import { getWordPinyin } from './words'
 

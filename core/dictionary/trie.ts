@@ -7,8 +7,8 @@
 // for a key that longest matching skips. An overlap is a key that gives its own
 // token boundaries, such as 十/分钟 or 三/个/人. It is positive, with the length
 // of its first token, and optionally of its second, in the high bits.
+import { findSortedIndex } from '../binary-search'
 import type { Trie } from './format'
-import { findSortedIndex } from './tables'
 
 /** The value of a span that matches no key. */
 export const UNMATCHED = -1

@@ -16,7 +16,7 @@ import {
 } from '../text/pinyin-format'
 import { parseZhuyinSyllables } from '../text/zhuyin'
 
-export type AnnotationOptions = {
+type AnnotationOptions = {
   settings: Settings
   knownEntryIds: ReadonlySet<number>
 }

@@ -11,7 +11,7 @@ export function isAnnotationOn(settings: Settings): boolean {
 }
 
 /** Whether annotations depend on the target level and on known words. */
-export function dependsOnKnownWords(settings: Settings): boolean {
+function dependsOnKnownWords(settings: Settings): boolean {
   const hasFilteredAnnotation =
     settings.pinyinOn || settings.colorMode !== 'off'
   return (

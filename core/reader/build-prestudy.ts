@@ -1,7 +1,7 @@
 import { type Dictionary, findWordById, segmentText, type Token } from '..'
 import type { TextRange } from '../protocol/host-messages'
 import { getHskLevel, isAboveTarget } from '../settings/hsk-levels'
-import { splitAtPunctuation } from '../text/sentences'
+import { iterateSegments } from '../text/sentences'
 import { processInSlices } from '../time-slicing'
 import type { Preferences } from './preferences'
 import { summarizeWord, type WordSummary } from './word-summary'
@@ -26,24 +26,13 @@ export type PrestudyModel = {
 
 type Occurrences = { firstToken: Token; count: number }
 
-/** Yields lazily, because cutting a whole novel at once would block too long. */
-function* iterateSegments(text: string): Generator<TextRange> {
-  let startOffset = 0
-  while (startOffset < text.length) {
-    const ahead = text.slice(startOffset, startOffset + SEGMENT_LENGTH + 1)
-    const [{ endOffset: length }] = splitAtPunctuation(ahead, SEGMENT_LENGTH)
-    yield { startOffset, endOffset: startOffset + length }
-    startOffset += length
-  }
-}
-
 /** Keyed by `entryId`, in order of first occurrence. */
 async function countOccurrences(
   dictionary: Dictionary,
   text: string,
 ): Promise<Map<number, Occurrences>> {
   const occurrencesById = new Map<number, Occurrences>()
-  await processInSlices(iterateSegments(text), (segment) => {
+  await processInSlices(iterateSegments(text, SEGMENT_LENGTH), (segment) => {
     const segmentedText = text.slice(segment.startOffset, segment.endOffset)
     for (const token of segmentText(dictionary, segmentedText)) {
       if (token.entryId === null) continue

@@ -1,7 +1,7 @@
 import { MAX_ARTICLE_LENGTH, MAX_PART_LENGTH } from '../protocol/limits'
 
 const REPLY_TIMEOUT_MS = 30_000
-/** Twice what the longest honest reply needs, since parts can be short. */
+/** Twice what the longest valid reply needs, since parts can be short. */
 const MAX_PART_COUNT = (2 * MAX_ARTICLE_LENGTH) / MAX_PART_LENGTH
 
 type Part = { requestId: number; isLastPart: boolean }
@@ -12,8 +12,8 @@ type PendingReply<ReplyPart> = {
   timer: ReturnType<typeof setTimeout>
 }
 
-/** Joins replies that arrive in parts. It drops parts that nobody asked for. */
-export type PartCollector<ReplyPart> = {
+/** Joins replies that arrive in parts. It drops unrequested parts. */
+type PartCollector<ReplyPart> = {
   /** Resolves to null on a timeout, a cancellation or too many parts. */
   collectParts: (requestId: number) => Promise<ReplyPart[] | null>
   addPart: (part: ReplyPart) => void

@@ -87,7 +87,7 @@ export function createPopupSession(
     return state
   }
 
-  function close(): void {
+  function closePopup(): void {
     latestRequestId++
     getState()?.origin?.setHighlight(null)
     setState(null)
@@ -101,7 +101,7 @@ export function createPopupSession(
     const model = await pendingModel
     if (requestId !== latestRequestId) return null
     if (!model) {
-      close()
+      closePopup()
       return null
     }
     // The previous word can be in another frame, with a highlight of its own.
@@ -135,7 +135,7 @@ export function createPopupSession(
   return {
     getState,
     subscribe,
-    close,
+    close: closePopup,
     selectMatch,
     ...createPopupWordActions({
       controller,

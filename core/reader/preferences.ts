@@ -1,4 +1,5 @@
 import { KNOWN_WORD_KEY_PREFIX } from '../saved-words/schemas'
+import { listEntryIds } from '../saved-words/word-records'
 import { ENTITLEMENT_KEY, readEntitlement } from '../settings/entitlement'
 import { getEffectiveSettings } from '../settings/premium-gating'
 import { readSettings, SETTING_KEY_PREFIX } from '../settings/settings-records'
@@ -23,18 +24,14 @@ export const PREFERENCE_KEY_PREFIXES = [
 export async function readPreferences(
   storage: RecordStorage,
 ): Promise<Preferences> {
-  const [settings, entitlement, knownWordKeys] = await Promise.all([
+  const [settings, entitlement, knownEntryIds] = await Promise.all([
     readSettings(storage),
     readEntitlement(storage),
-    storage.listKeys(KNOWN_WORD_KEY_PREFIX),
+    listEntryIds(storage, KNOWN_WORD_KEY_PREFIX),
   ])
   return {
     settings: getEffectiveSettings(settings, entitlement),
     isPremium: entitlement.premium,
-    knownEntryIds: new Set(
-      knownWordKeys.map((key) =>
-        Number(key.slice(KNOWN_WORD_KEY_PREFIX.length)),
-      ),
-    ),
+    knownEntryIds: new Set(knownEntryIds),
   }
 }

@@ -22,7 +22,7 @@ import type { PopupContent, PopupMatch, PopupModel } from './popup-model'
 import type { Preferences } from './preferences'
 import { findWordRanges, type WordRange } from './word-ranges'
 
-export type EntryInput = Omit<WordInput, 'word' | 'translation'> & {
+type EntryInput = Omit<WordInput, 'word' | 'translation'> & {
   entryId: number
 }
 

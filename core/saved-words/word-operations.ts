@@ -192,11 +192,3 @@ export function setKnown(
     isKnown ? createWrite(key, knownWord) : createDeletion(key),
   ])
 }
-
-export async function listEntryIds(
-  { storage }: RepositoryContext,
-  keyPrefix: string,
-): Promise<number[]> {
-  const keys = await storage.listKeys(keyPrefix)
-  return keys.map((key) => Number(key.slice(keyPrefix.length)))
-}

@@ -100,3 +100,11 @@ export function createWordWrite(savedWord: SavedWord): RecordChange {
 export function createFolderWrite(folder: Folder): RecordChange {
   return createWrite(FOLDER_KEY_PREFIX + folder.id, folder)
 }
+
+export async function listEntryIds(
+  storage: RecordStorage,
+  keyPrefix: string,
+): Promise<number[]> {
+  const keys = await storage.listKeys(keyPrefix)
+  return keys.map((key) => Number(key.slice(keyPrefix.length)))
+}

@@ -8,16 +8,10 @@ import {
 } from './folder-operations'
 import type { FolderNameError } from './folders'
 import type { WordInput, WordTranslation } from './saved-word'
-import {
-  type Folder,
-  KNOWN_WORD_KEY_PREFIX,
-  SAVED_WORD_KEY_PREFIX,
-  type SavedWord,
-} from './schemas'
+import { type Folder, SAVED_WORD_KEY_PREFIX, type SavedWord } from './schemas'
 import {
   type EntryTranslation,
   getWordStatus,
-  listEntryIds,
   moveWord,
   recordLookup,
   restoreWord,
@@ -27,7 +21,7 @@ import {
   unsaveWord,
   type WordStatus,
 } from './word-operations'
-import type { RepositoryContext } from './word-records'
+import { listEntryIds, type RepositoryContext } from './word-records'
 
 export type { WordInput, WordStatus }
 
@@ -67,7 +61,6 @@ export type WordRepository = {
     entryId: number,
     options: { isKnown: boolean; word: DictWord },
   ) => Promise<void>
-  listKnownEntryIds: () => Promise<number[]>
   listSavedEntryIds: () => Promise<number[]>
   /** `reservedNames` are the localized names of the system folders. */
   createFolder: (
@@ -104,7 +97,6 @@ export function createWordRepository(
     }
   }
 
-  const listEntryIdsByPrefix = serializeOperation(listEntryIds)
   const writeTranslations = serializeOperation(setTranslations)
 
   return {
@@ -118,8 +110,9 @@ export function createWordRepository(
       writeTranslations([{ ...translation, entryId }]),
     setTranslations: writeTranslations,
     setKnown: serializeOperation(setKnown),
-    listKnownEntryIds: () => listEntryIdsByPrefix(KNOWN_WORD_KEY_PREFIX),
-    listSavedEntryIds: () => listEntryIdsByPrefix(SAVED_WORD_KEY_PREFIX),
+    listSavedEntryIds: serializeOperation(({ storage }) =>
+      listEntryIds(storage, SAVED_WORD_KEY_PREFIX),
+    ),
     createFolder: serializeOperation(createFolder),
     renameFolder: serializeOperation(renameFolder),
     deleteFolder: serializeOperation(deleteFolder),

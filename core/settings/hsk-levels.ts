@@ -7,7 +7,7 @@ export function listHskLevels(scheme: HskScheme): number[] {
   return Array.from({ length: MAX_HSK_LEVEL[scheme] }, (_, index) => index + 1)
 }
 
-export type HskLevels = { hskNew: number | null; hskOld: number | null }
+type HskLevels = { hskNew: number | null; hskOld: number | null }
 
 export function getHskLevel(word: HskLevels, scheme: HskScheme): number | null {
   return scheme === 'new' ? word.hskNew : word.hskOld

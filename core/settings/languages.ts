@@ -18,10 +18,10 @@ export const INTERFACE_LANGUAGES = [
 ] as const
 
 export type InterfaceLanguage = (typeof INTERFACE_LANGUAGES)[number]
-export type NativeLanguage = 'en' | TranslationLanguage
+type NativeLanguage = 'en' | TranslationLanguage
 
 /** Each definition language's own name. English needs no translation. */
-export const NATIVE_LANGUAGE_NAMES: Record<NativeLanguage, string> = {
+const NATIVE_LANGUAGE_NAMES: Record<NativeLanguage, string> = {
   en: 'English',
   ar: 'العربية',
   bg: 'Български',

@@ -44,7 +44,7 @@ export function createChunkPlayback(options: Options): ChunkPlayback {
   let lastPositionMs = 0
   let stallDurationMs = 0
 
-  function release(): void {
+  function releaseClip(): void {
     clearInterval(positionTimer)
     clip = null
     controller.abort()
@@ -52,7 +52,7 @@ export function createChunkPlayback(options: Options): ChunkPlayback {
 
   function handleEvent(event: ClipEvent): void {
     if (signal.aborted) return
-    release()
+    releaseClip()
     onEvent(event)
   }
 
@@ -104,10 +104,10 @@ export function createChunkPlayback(options: Options): ChunkPlayback {
 
   return {
     request,
-    release,
+    release: releaseClip,
 
     loadResult: loadAudio().then((result) => {
-      if (!result.ok) release()
+      if (!result.ok) releaseClip()
       return result
     }),
 

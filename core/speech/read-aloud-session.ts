@@ -71,7 +71,7 @@ export function createReadAloudSession(options: Options): ReadAloudSession {
     isPausedByLookup = false
   }
 
-  function close(): void {
+  function closeSession(): void {
     releaseJob()
     notice.decline()
     setState(null)
@@ -98,7 +98,7 @@ export function createReadAloudSession(options: Options): ReadAloudSession {
     let voiceKey = getVoiceKey(host.preferences.getState().settings)
     return host.preferences.subscribe(() => {
       const { settings, isPremium } = host.preferences.getState()
-      if (!isPremium) return close()
+      if (!isPremium) return closeSession()
       if (getVoiceKey(settings) === voiceKey) return
       voiceKey = getVoiceKey(settings)
       job.discardAudio()
@@ -148,7 +148,7 @@ export function createReadAloudSession(options: Options): ReadAloudSession {
     const result = await loadText({ mustIncludeLookup: start === 'lookup' })
     if (requestId !== latestRequestId) return
     if (!result.ok) {
-      close()
+      closeSession()
       return host.onFailure(result.error)
     }
     const { firstVisibleOffset, lookupOffset } = result.value.content
@@ -164,7 +164,7 @@ export function createReadAloudSession(options: Options): ReadAloudSession {
     getState,
     subscribe,
     notice,
-    close,
+    close: closeSession,
 
     open: ({ isPaused } = { isPaused: false }) =>
       runIfAllowed(() =>

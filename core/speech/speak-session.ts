@@ -6,7 +6,7 @@ import { createSpeechSource } from './speech-source'
 import { createTtsJob, isRunning, type TtsStatus } from './tts-job'
 
 /** `status` is `loading` or `playing`. */
-export type SpeakState = { text: string; status: TtsStatus }
+type SpeakState = { text: string; status: TtsStatus }
 
 /** The popup's Speak buttons, shared by both hosts. Null is silent. */
 export type SpeakSession = Observable<SpeakState | null> & {
@@ -31,7 +31,7 @@ export function createSpeakSession({ host, popup }: Options): SpeakSession {
   const { notice, runIfAllowed } = createSpeechGate(host)
   let cleanups: (() => void)[] = []
 
-  function stop(): void {
+  function stopSpeaking(): void {
     cleanups.forEach((cleanUp) => cleanUp())
     cleanups = []
     notice.decline()
@@ -43,7 +43,7 @@ export function createSpeakSession({ host, popup }: Options): SpeakSession {
     const unsubscribe = job.subscribe(() => {
       const { status } = job.getState()
       if (isRunning(status)) setState({ text, status })
-      else stop()
+      else stopSpeaking()
     })
     cleanups.push(unsubscribe, job.stop)
     job.play()
@@ -53,7 +53,7 @@ export function createSpeakSession({ host, popup }: Options): SpeakSession {
     getState,
     subscribe,
     notice,
-    stop,
+    stop: stopSpeaking,
 
     isLocked: {
       getState: () => !host.preferences.getState().isPremium,
@@ -62,12 +62,12 @@ export function createSpeakSession({ host, popup }: Options): SpeakSession {
 
     toggleText(text) {
       const isSpeakingText = getState()?.text === text
-      stop()
+      stopSpeaking()
       if (isSpeakingText) return
       const content = popup.getState()?.content
       cleanups.push(
         popup.subscribe(() => {
-          if (popup.getState()?.content !== content) stop()
+          if (popup.getState()?.content !== content) stopSpeaking()
         }),
       )
       runIfAllowed(() => startJob(text))

@@ -5,7 +5,7 @@ import { findSentenceCut, trimToSpeakable } from './text-cuts'
 /** About what a slow engine synthesizes within the request timeout. */
 export const MAX_CHUNK_LENGTH = 60
 /** The learner waits for the first chunk, so it is shorter. */
-export const MAX_FIRST_CHUNK_LENGTH = 30
+const MAX_FIRST_CHUNK_LENGTH = 30
 
 /** The text of one request: a sentence, or a part of a long one. */
 export type SpeechChunk = TextRange & { sentenceIndex: number }

@@ -7,7 +7,7 @@ export type SpeechNotice = Observable<boolean> & {
   decline: () => void
 }
 
-export type SpeechGate = {
+type SpeechGate = {
   notice: SpeechNotice
   /** Runs `action` for a Premium learner, once the notice is accepted. */
   runIfAllowed: (action: () => void) => void

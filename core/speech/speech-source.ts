@@ -1,3 +1,4 @@
+import { findPartitionIndex } from '../binary-search'
 import type { TextRange } from '../protocol/host-messages'
 import { containsHan } from '../text/han'
 import { findSentenceEnds, splitSentences } from '../text/sentences'
@@ -67,12 +68,8 @@ export function findSentenceIndex(
   { sentences }: SpeechSource,
   offset: number,
 ): number {
-  let lowIndex = 0
-  let highIndex = sentences.length - 1
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2)
-    if (sentences[middleIndex].endOffset > offset) highIndex = middleIndex
-    else lowIndex = middleIndex + 1
-  }
-  return lowIndex
+  return findPartitionIndex(
+    sentences.length - 1,
+    (index) => sentences[index].endOffset <= offset,
+  )
 }

@@ -14,7 +14,7 @@ const MAX_QUEUE_LENGTH = 10
 const PREFETCH_LENGTH = MAX_CHUNK_LENGTH
 
 /** Requests chunks ahead of playback, and keeps replies until they expire. */
-export type SynthesisQueue = {
+type SynthesisQueue = {
   /** Prefers a chunk that was already requested to a new, short one. */
   findStartChunk: (sentenceIndex: number) => SpeechChunk | null
   /** The requests for `chunk` and those after it. Aborts all other requests. */

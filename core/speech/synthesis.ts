@@ -8,7 +8,7 @@ import { buildUtterance, type Utterance } from './utterance'
 /** The server keeps audio for 10 minutes; the rest is time to play it. */
 export const AUDIO_LIFETIME_MS = 9 * 60_000
 
-export type Synthesis = SpeechResponse & {
+type Synthesis = SpeechResponse & {
   utterance: Utterance
   latencyMs: number
 }

@@ -13,7 +13,7 @@ const INDIVISIBLE_PATTERN = new RegExp(
   'gu',
 )
 
-export function isSpeakable(text: string): boolean {
+function isSpeakable(text: string): boolean {
   return containsHan(text) || /[\p{L}\p{N}]/u.test(text)
 }
 

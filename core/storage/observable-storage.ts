@@ -4,7 +4,7 @@ import type { RecordChange, RecordStorage } from './record-storage'
  * `changes` is null when any record may differ: after a failed write, which
  * applied an unknown prefix, or after another process wrote.
  */
-export type StorageListener = (changes: RecordChange[] | null) => void
+type StorageListener = (changes: RecordChange[] | null) => void
 
 export type ObservableStorage = RecordStorage & {
   subscribe: (listener: StorageListener) => () => void

@@ -4,7 +4,7 @@ export const NEUTRAL_TONE = 5
 export type Syllable = { text: string; tone: number }
 
 /** How a phonetic script writes a syllable, and the suffix 儿. */
-export type SyllableNotation = {
+type SyllableNotation = {
   formatSyllable: (letters: string, tone: number) => string
   erhuaSuffix: string
 }

@@ -69,20 +69,25 @@ export function alignToCodePoint(text: string, offset: number): number {
  * Consecutive ranges of at most `maxLength` that cover `text`. Each is cut at
  * its last sentence end, or else at its last clause end, or else by length.
  */
-export function splitAtPunctuation(
+export function* iterateSegments(
   text: string,
   maxLength: number,
-): TextRange[] {
-  const ranges: TextRange[] = []
+): Generator<TextRange> {
   let startOffset = 0
   while (startOffset < text.length) {
     // The extra character shows whether a mark at the limit is a boundary.
     const candidate = text.slice(startOffset, startOffset + maxLength + 1)
     const endOffset = startOffset + findCutOffset(candidate, maxLength)
-    ranges.push({ startOffset, endOffset })
+    yield { startOffset, endOffset }
     startOffset = endOffset
   }
-  return ranges
+}
+
+export function splitAtPunctuation(
+  text: string,
+  maxLength: number,
+): TextRange[] {
+  return Array.from(iterateSegments(text, maxLength))
 }
 
 function findCutOffset(text: string, maxLength: number): number {

@@ -10,7 +10,7 @@ import { createSuccess } from '../result'
 import type { RecordStorage } from '../storage/record-storage'
 import { createWrite, readRecord } from '../storage/records'
 
-/** The server's limit for `text`, in UTF-16 code units. */
+/** The server's limit for the length of `text`. */
 const MAX_TEXT_LENGTH = 2_000
 const DEFINITION_SEPARATOR = '; '
 

@@ -35,7 +35,7 @@ export function parseRedirect(definition: string): WordReference | null {
 }
 
 /** `這裡|这里[zhe4 li3]` gives `这里 zhèlǐ`. */
-export function formatDefinition(definition: string): string {
+function formatDefinition(definition: string): string {
   return definition
     .replace(/[^\s,;("“|[\]]+\|(?=\S)/g, '')
     .replace(/\[([^\]]*[a-z:][1-5][^\]]*)\]/gi, (_, pinyin: string) => {

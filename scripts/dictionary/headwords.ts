@@ -8,7 +8,7 @@ import { getLowestLevel, isMinorEntry, isProperNoun, type Word } from './words'
 /** The words of each headword in either script. */
 export type Headwords = Map<string, Word[]>
 
-export type DefaultReadings = {
+type DefaultReadings = {
   /** From data/readings.tsv, by headword. */
   listed: Map<string, string>
   /** From Unihan, by character. */

@@ -8,7 +8,7 @@ import { readDataLines, type ReportFault } from './source-files'
 import { buildListStarts, buildListTable } from './table-builders'
 
 /** A line with no conditions gives the headword's default reading. */
-export type ReadingLine = {
+type ReadingLine = {
   location: string
   headword: string
   pinyin: string

@@ -14,7 +14,7 @@ import { readDataLines } from './source-files'
 import type { Replacements } from './table-builders'
 import { getLowestLevel, isProperNoun, NO_LEVEL, type Word } from './words'
 
-export type Region = {
+type Region = {
   tableName: string
   convertForms: ConvertText
   /** OpenCC's conversion with the region's vocabulary. */

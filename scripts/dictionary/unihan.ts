@@ -5,7 +5,7 @@ import { NEUTRAL_TONE, TONE_MARKS } from '@/core/text/pinyin-format'
 import { createEntryId, type SourceEntry } from './cedict'
 import { readPackageFile } from './source-files'
 
-export type UnihanCharacter = {
+type UnihanCharacter = {
   character: string
   pinyin: string
   definition?: string

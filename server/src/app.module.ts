@@ -16,7 +16,7 @@ import { TranslationModule } from './translation/translation.module.js'
 import type { TranslationProvider } from './translation/translation-provider.js'
 
 /** Each omitted option takes its production value. */
-export interface AppModuleOptions {
+interface AppModuleOptions {
   environmentVariables?: NodeJS.ProcessEnv
   speechProviders?: SpeechProviders
   translationProvider?: TranslationProvider

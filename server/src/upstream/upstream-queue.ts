@@ -4,7 +4,7 @@ import {
 } from '@nestjs/common'
 import PQueue from 'p-queue'
 
-export interface UpstreamQueueOptions {
+interface UpstreamQueueOptions {
   engineName: string
   concurrency: number
   maxQueueLength: number

@@ -1,5 +1,5 @@
 /** The strongest boundary that follows a token. */
-export type Boundary = 'none' | 'word' | 'clause' | 'sentence'
+type Boundary = 'none' | 'word' | 'clause' | 'sentence'
 
 /** A hanzi, number or alphabetic word, with the unspoken text after it. */
 export interface TextToken {
