@@ -11,6 +11,7 @@ import {
   convertToTaiwan,
   readOpenCcTables,
 } from './opencc'
+import { addPhraseOverlaps } from './phrase-overlaps'
 import { createVocabulary, HONG_KONG, TAIWAN } from './region-vocabulary'
 import { buildReplacementMap, type Replacements } from './table-builders'
 import { readRadicalEquivalents } from './unihan'
@@ -81,13 +82,14 @@ function createSimplifiedForms(words: Word[]): Replacements {
 
 /** Leaves Traditional words unchanged, such as 干擾, whose 干 is not 幹. */
 function createTraditionalForms(words: Word[]): Replacements {
+  const phrases = readOpenCcTables(
+    'CJK_Compatibility_Ideographs',
+    'STCharacters',
+    'STPhrases_GeneratedFromRegionalPhrases',
+    'STPhrases',
+  )
   return addCorrections(
-    readOpenCcTables(
-      'CJK_Compatibility_Ideographs',
-      'STCharacters',
-      'STPhrases_GeneratedFromRegionalPhrases',
-      'STPhrases',
-    ),
+    addPhraseOverlaps(phrases, words),
     words
       .map((word) => convertToTaiwan(word.simplified))
       .map((form) => [form, form]),

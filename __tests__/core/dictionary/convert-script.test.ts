@@ -40,6 +40,24 @@ describe('convertScript', () => {
     },
   )
 
+  it.each([
+    ['六人参加', '六人參加'],
+    ['船长发现前方', '船長發現前方'],
+    ['各国历史', '各國歷史'],
+    ['又蓝又干净', '又藍又乾淨'],
+    ['还有面包', '還有麵包'],
+  ])('matches no phrase across a word boundary in %s', (text, expected) => {
+    expect(convertScript(dictionary, text, 'trad')).toBe(expected)
+  })
+
+  it.each([
+    ['一只是公的', '一隻是公的'],
+    ['有了解决办法', '有了解決辦法'],
+    ['头发现在很长', '頭髮現在很長'],
+  ])('keeps the phrase that overlaps a common word in %s', (text, expected) => {
+    expect(convertScript(dictionary, text, 'trad')).toBe(expected)
+  })
+
   it('replaces regional words only on word boundaries', () => {
     expect(convertScript(dictionary, '多数组员', 'tradTW')).toBe('多數組員')
   })

@@ -259,6 +259,6 @@ describe('setKnown', () => {
     })
     await repository.setKnown(1, { isKnown: false, word })
 
-    expect(await repository.listKnownEntryIds()).toEqual([2])
+    expect((await readWordList()).knownWords).toMatchObject([{ entryId: 2 }])
   })
 })
