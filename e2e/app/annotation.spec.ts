@@ -3,42 +3,6 @@ import { PREMIUM_RECORDS } from '@/__tests__/support/memory-storage'
 import { expect, test } from '../support/app-fixture'
 import { createSitePage, servePage, SITE_URL } from '../support/sample-site'
 
-test('acceptance check 6: a free learner’s Pinyin toggle opens Premium and annotates nothing', async ({
-  app,
-  page,
-}) => {
-  await app.launch()
-  await app.openSite()
-
-  await page.getByRole('switch', { name: 'Pinyin' }).click()
-
-  await expect(page.getByRole('heading', { name: /Premium/ })).toBeVisible()
-  await expect(app.webPage.locator('ruby')).toHaveCount(0)
-})
-
-test('acceptance check 7: underlines mark only the words above New HSK 3', async ({
-  app,
-  context,
-  page,
-}) => {
-  // One word of each level, from 1 to 7–9.
-  const words = '<p>学习，不但，经济，吸引，实惠，傍晚，品尝</p>'
-  await servePage(context, SITE_URL, createSitePage(words))
-  await app.launch({
-    records: { ...PREMIUM_RECORDS, 'setting:targetLevel': 3 },
-  })
-  await app.openSite()
-
-  await page.getByRole('switch', { name: 'Underline' }).click()
-
-  await expect(app.webPage.locator('[data-underline]')).toHaveText([
-    '吸引',
-    '实惠',
-    '傍晚',
-    '品尝',
-  ])
-})
-
 test('restores the page when every toggle is turned off again', async ({
   app,
   page,

@@ -2,6 +2,11 @@ import { readFile } from 'node:fs/promises'
 
 import { expect, type Locator } from '@playwright/test'
 
+import {
+  buildFolderRecords,
+  buildWordRecords,
+} from '@/__tests__/support/word-records'
+
 import type { AppDriver } from './app-driver'
 
 export function getWordRow(app: AppDriver, headword: string) {
@@ -76,4 +81,11 @@ export async function chooseBackupFile(app: AppDriver, text: string) {
     mimeType: 'application/json',
     buffer: Buffer.from(text),
   })
+}
+
+export function buildNewsRecords(headwords: string[]) {
+  return {
+    ...buildFolderRecords(['News']),
+    ...buildWordRecords(headwords, { folderId: 'News' }),
+  }
 }
