@@ -100,6 +100,10 @@ function convertParts(
 ): ConvertedPart[] {
   const formMaps = getFormMaps(dictionary, text, script)
   const conversion = { dictionary, script, formMaps }
+  if (text.search(INVISIBLE_CHARACTER) < 0) {
+    return convertVisibleText(conversion, text)
+  }
+
   const partLists: ConvertedPart[][] = []
   let offset = 0
   for (const { index } of text.matchAll(INVISIBLE_CHARACTER)) {
