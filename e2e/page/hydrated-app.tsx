@@ -5,8 +5,16 @@ import { hydrateRoot } from 'react-dom/client'
 const main = document.querySelector('main')!
 const hydrationErrors: string[] = []
 
+// React checks each text node only in an element with several children.
+const paragraph = (
+  <p>
+    {main.dataset.text}
+    <br />
+  </p>
+)
+
 flushSync(() =>
-  hydrateRoot(main, <p>{main.dataset.text}</p>, {
+  hydrateRoot(main, paragraph, {
     onRecoverableError: (error) => hydrationErrors.push(String(error)),
   }),
 )

@@ -22,7 +22,7 @@ test('lets React hydrate a loading page before it annotates', async ({
   harness.host.settings = { ...harness.host.settings, ...PINYIN }
   harness.server.setPage({
     body: createDocument(
-      `<main data-text="${LONG_TEXT}"><p>${LONG_TEXT}</p></main>${scripts.join('')}`,
+      `<main data-text="${LONG_TEXT}"><p>${LONG_TEXT}<br></p></main>${scripts.join('')}`,
     ),
   })
 
