@@ -1,18 +1,19 @@
 import { type ErrorBoundaryProps, Stack } from 'expo-router'
 import type { ReactElement } from 'react'
+import { useReducedMotion } from 'react-native-reanimated'
 
 import { AppProviders } from '@/components/app/app-providers'
 import { AppStack } from '@/components/app/app-stack'
 import { ErrorScreen } from '@/components/app/error-screen'
-import { OnboardingScreen } from '@/components/settings/onboarding-screen'
+import { OnboardingScreen } from '@/components/app/onboarding-screen'
 import {
   AppSessionsContext,
   useCreateAppSessions,
-} from '@/hooks/settings/use-app-sessions'
-import { useOnboarding } from '@/hooks/settings/use-onboarding'
+} from '@/hooks/app/use-app-sessions'
+import { useOnboarding } from '@/hooks/app/use-onboarding'
+import { useStartup } from '@/hooks/app/use-startup'
+import { useStorageSync } from '@/hooks/app/use-storage-sync'
 import { useAppColorScheme, useAppTheme } from '@/hooks/use-app-theme'
-import { useStartup } from '@/hooks/use-startup'
-import { useStorageSync } from '@/hooks/use-storage-sync'
 
 /** A screen that a deep link opens has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' }
@@ -28,6 +29,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 /** The routes mount after the first question, so a deep link survives it. */
 function AppContent(): ReactElement {
   const { isVisible, scheme, completeOnboarding } = useOnboarding()
+  const isMotionReduced = useReducedMotion()
   if (isVisible) {
     return <OnboardingScreen scheme={scheme} onComplete={completeOnboarding} />
   }
@@ -37,7 +39,7 @@ function AppContent(): ReactElement {
       {/* Not a native modal, which would cover toasts on iOS. */}
       <Stack.Screen
         name='premium'
-        options={{ animation: 'slide_from_bottom' }}
+        options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
       />
     </AppStack>
   )

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next'
 
 import { DictionarySearch } from '@/components/dictionary/dictionary-search'
 import { WordPopup } from '@/components/popup/word-popup'
-import { BackHeader, Screen } from '@/components/ui/screen'
-import { openInBrowser } from '@/hooks/browser/open-in-browser'
-import { useDictionarySearch } from '@/hooks/home/use-dictionary-search'
+import { BackHeader } from '@/components/ui/headers'
+import { Screen } from '@/components/ui/screen'
+import { useBrowserTab } from '@/hooks/browser/use-browser-tab'
+import { useDictionarySearch } from '@/hooks/dictionary/use-dictionary-search'
 import { useReader } from '@/hooks/reader/use-reader'
 import { useSettings } from '@/hooks/use-settings'
 import { leaveScreen } from '@/utils/navigation.helpers'
 
 export default function DictionaryScreen(): ReactElement {
   const { t } = useTranslation()
+  const browserTab = useBrowserTab()
   const { popup } = useReader()
   const search = useDictionarySearch()
   const settings = useSettings()
@@ -24,10 +26,7 @@ export default function DictionaryScreen(): ReactElement {
         onFocus={popup.close}
         onOpenWord={popup.openWord}
       />
-      <WordPopup
-        popup={popup}
-        onOpenUrl={(url) => openInBrowser({ kind: 'web', url })}
-      />
+      <WordPopup popup={popup} onOpenUrl={browserTab.openUrl} />
     </Screen>
   )
 }

@@ -8,12 +8,13 @@ import {
   MissingTranslationsSheet,
   TranslationProgressSheet,
 } from '@/components/export/translation-sheets'
+import { WordListGate } from '@/components/saved-words/word-list-gate'
 import { Button } from '@/components/ui/button'
-import { BackHeader, Screen, ScreenScrollView } from '@/components/ui/screen'
-import { WordListGate } from '@/components/words/word-list-status'
+import { BackHeader } from '@/components/ui/headers'
+import { Screen, ScreenScrollView } from '@/components/ui/screen'
 import { useExportJob } from '@/hooks/export/use-export-job'
 import { useExportOptions } from '@/hooks/export/use-export-options'
-import { useWordList } from '@/hooks/words/use-word-list'
+import { useWordList } from '@/hooks/saved-words/use-word-list'
 import { leaveScreen } from '@/utils/navigation.helpers'
 
 export default function ExportScreen(): ReactElement {

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next'
 
 import { ClearDataButton } from '@/components/history/clear-data-button'
 import { VisitList } from '@/components/history/visit-list'
-import { BackHeader, Screen } from '@/components/ui/screen'
-import { openInBrowser } from '@/hooks/browser/open-in-browser'
-import { useHistory } from '@/hooks/home/use-history'
+import { BackHeader } from '@/components/ui/headers'
+import { Screen } from '@/components/ui/screen'
+import { useBrowserTab } from '@/hooks/browser/use-browser-tab'
+import { useHistory } from '@/hooks/history/use-history'
 import { leaveScreen } from '@/utils/navigation.helpers'
 
 export default function HistoryScreen(): ReactElement {
   const { t } = useTranslation()
-  const history = useHistory(openInBrowser)
+  const browserTab = useBrowserTab()
+  const history = useHistory(browserTab.openPage)
   return (
     <Screen>
       <BackHeader title={t('home.screens.history')} onBack={leaveScreen}>
@@ -20,7 +22,7 @@ export default function HistoryScreen(): ReactElement {
         visits={history.visits}
         onOpen={history.openVisit}
         onRemove={history.removeVisit}
-        onOpenStartPage={() => openInBrowser({ kind: 'start' })}
+        onOpenStartPage={browserTab.openStartPage}
       />
     </Screen>
   )

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { TextDraftForm } from '@/components/paste/text-draft-form'
-import { BackHeader, Screen } from '@/components/ui/screen'
-import { useTextDraft } from '@/hooks/home/use-text-draft'
+import { BackHeader } from '@/components/ui/headers'
+import { Screen } from '@/components/ui/screen'
+import { useTextDraft } from '@/hooks/paste/use-text-draft'
 import { leaveScreen } from '@/utils/navigation.helpers'
 
 export default function PasteScreen(): ReactElement {

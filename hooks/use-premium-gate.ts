@@ -1,12 +1,7 @@
-import { router } from 'expo-router'
-
 import { usePreferencesStore } from '@/controllers/stores/preferences.store'
+import { openPremiumScreen } from '@/utils/navigation.helpers'
 
-export function openPremiumScreen(): void {
-  router.navigate('/premium')
-}
-
-export type PremiumGate = {
+type PremiumGate = {
   isPremium: boolean
   /** Runs `action`, or opens the Premium screen for a free learner. */
   runIfPremium: (action: () => void) => void

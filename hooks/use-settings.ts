@@ -1,13 +1,12 @@
 import { useCallback } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { usePreferencesStore } from '@/controllers/stores/preferences.store'
 import type { Settings } from '@/core/settings/settings-schema'
 import { updateSettings } from '@/core/settings/update-settings'
-import { showToast } from '@/utils/toast.helpers'
+import { openPremiumScreen } from '@/utils/navigation.helpers'
+import { showSaveFailure } from '@/utils/toast.helpers'
 
 import { usePlatformServices } from './use-platform-services'
-import { openPremiumScreen } from './use-premium-gate'
 
 /** The effective settings, with Premium gating applied. */
 export function useSettings(): Settings {
@@ -20,7 +19,6 @@ export type UpdateSettings = (patch: Partial<Settings>) => Promise<boolean>
 /** A free learner's change to a Premium setting opens the Premium screen. */
 export function useUpdateSettings(): UpdateSettings {
   const { storage } = usePlatformServices()
-  const { t } = useTranslation()
 
   return useCallback(
     async (patch) => {
@@ -29,10 +27,10 @@ export function useUpdateSettings(): UpdateSettings {
         if (!result.ok) openPremiumScreen()
         return result.ok
       } catch {
-        showToast({ kind: 'error', message: t('common.saveFailed') })
+        showSaveFailure()
         return false
       }
     },
-    [storage, t],
+    [storage],
   )
 }

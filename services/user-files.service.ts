@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing'
 
 export type TextFile = { name: string; mimeType: string; text: string }
 
-export type PickedFile = { byteCount: number; readText: () => Promise<string> }
+type PickedFile = { byteCount: number; readText: () => Promise<string> }
 
 /** Files that the learner sends to other apps or picks from them. All are UTF-8. */
 export type UserFiles = {

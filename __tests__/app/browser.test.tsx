@@ -50,6 +50,15 @@ describe('navigation', () => {
     expect(screen.getByText('blog.example.org')).toBeOnTheScreen()
   })
 
+  it('does not render the page again as a load advances', async () => {
+    await emitNativeEvent('onLoadingProgress', { progress: 0.4 })
+    const previousProps = getWebView().props
+
+    await emitNativeEvent('onLoadingProgress', { progress: 0.6 })
+
+    expect(getWebView().props).toBe(previousProps)
+  })
+
   it('shows the progress of a load', async () => {
     await emitNativeEvent('onLoadingProgress', { progress: 0.4 })
 

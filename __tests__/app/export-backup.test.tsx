@@ -197,6 +197,17 @@ describe('Backup and restore', () => {
     ])
   })
 
+  it('refuses a backup that is too large to restore', async () => {
+    jest
+      .spyOn(TextEncoder.prototype, 'encode')
+      .mockReturnValueOnce(new Uint8Array(60_000_000))
+    await pressControl('Save a backup')
+
+    expect(
+      screen.getByText(/^Your backup would be larger than 50 MB/),
+    ).toBeOnTheScreen()
+  })
+
   it('shows what a backup will add', async () => {
     await chooseFile(createFile(backupText))
 

@@ -7,6 +7,7 @@ import { renderApp } from '@/__tests__/support/render-app'
 import { createStubApi } from '@/__tests__/support/stub-api'
 import { pressControl } from '@/__tests__/support/web-view-driver'
 import { readSettings } from '@/core/settings/settings-records'
+import { updateSettings } from '@/core/settings/update-settings'
 import { createStoreBilling } from '@/services/billing.service'
 
 const path = '/settings'
@@ -153,6 +154,41 @@ describe('language pickers', () => {
     await pressControl(/^繁體中文/, 'radio')
 
     expect((await readSettings(storage.records)).uiLang).toBe('zh-Hant')
+  })
+
+  it('switches the tab labels to the chosen interface language', async () => {
+    await renderApp({ path: '/settings/interface-language' })
+
+    await pressControl(/^Deutsch/, 'radio')
+
+    expect(screen.getByRole('tab', { name: 'Einstellungen' })).toBeOnTheScreen()
+  })
+})
+
+describe('an open sheet', () => {
+  let services
+
+  beforeEach(async () => {
+    services = await renderApp({ path })
+    await pressControl(/^Script/)
+  })
+
+  it('follows a change of the interface language', async () => {
+    await act(() => updateSettings(services.storage.records, { uiLang: 'de' }))
+
+    expect(
+      await screen.findByRole('heading', { name: 'Schrift' }),
+    ).toBeOnTheScreen()
+  })
+
+  it('hides the screen behind it from TalkBack', () => {
+    const hiddenView = screen.root.findAll(
+      ({ type, props }) =>
+        String(type) === 'View' &&
+        props.importantForAccessibility === 'no-hide-descendants',
+    )[0]
+
+    expect(hiddenView).toHaveTextContent(/Your level/)
   })
 })
 

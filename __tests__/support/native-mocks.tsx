@@ -23,6 +23,16 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   ),
 )
 
+// Metro bundles the source. The compiled files use an outdated JSX transform.
+jest.mock('react-native-draggable-flatlist', () =>
+  jest.requireActual('react-native-draggable-flatlist/src'),
+)
+
+// The test renderer's views have no native handle, and a sheet warns without one.
+jest.mock('@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}))
+
 jest.mock('react-native-nitro-modules', () => ({}))
 
 jest.mock('react-native-safe-area-context', () => ({

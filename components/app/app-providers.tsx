@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactElement, ReactNode } from 'react'
 import { I18nextProvider } from 'react-i18next'
@@ -7,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import type { ColorScheme } from '@/constants/design-tokens'
 import { i18n } from '@/i18n'
 
+import { SheetHost } from '../ui/sheet-host'
 import { ThemeProvider } from '../ui/theme'
 import { ToastHost } from '../ui/toast-host'
 
@@ -18,7 +18,7 @@ export function AppProviders({ colorScheme, children }: Props): ReactElement {
       <I18nextProvider i18n={i18n}>
         <ThemeProvider colorScheme={colorScheme}>
           <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-          <PortalProvider>{children}</PortalProvider>
+          <SheetHost>{children}</SheetHost>
           <ToastHost />
         </ThemeProvider>
       </I18nextProvider>

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { useBackHandler } from '@/utils/use-back-handler'
 
 import { Screen } from '../ui/screen'
-import { TextButton } from '../ui/section'
+import { TextButton } from '../ui/text-button'
 import { SearchField } from '../ui/text-field'
 import {
   AddressSuggestions,

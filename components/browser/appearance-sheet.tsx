@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { type Settings, settingsSchema } from '@/core/settings/settings-schema'
 
-import { IconButton } from '../ui/icon-button'
-import { Row, SegmentedRow } from '../ui/rows'
-import { MenuSheet } from '../ui/sheet'
-import { Text } from '../ui/text'
+import { ThemeRow } from '../settings/theme-row'
+import { MenuSheet } from '../ui/menu-sheet'
+import { SegmentedRow } from '../ui/rows'
+import { StepperRow } from '../ui/stepper-row'
 
 const FONT_SIZE_STEP = 2
-const { readerFontSize, readerLineSpacing, readerTypeface, theme } =
+const { readerFontSize, readerLineSpacing, readerTypeface } =
   settingsSchema.shape
 
 export type AppearanceProps = {
@@ -21,40 +20,25 @@ export type AppearanceProps = {
 function TextSizeRow({ settings, onChange }: AppearanceProps): ReactElement {
   const { t } = useTranslation()
 
-  function getStepProps(step: number): {
-    isDisabled: boolean
-    onPress: () => void
-  } {
-    const fontSize = settings.readerFontSize + step
-    return {
-      isDisabled: !readerFontSize.unwrap().safeParse(fontSize).success,
-      onPress: () => onChange({ readerFontSize: fontSize }),
-    }
+  function getFontSize(step: number): number | undefined {
+    return readerFontSize.unwrap().safeParse(settings.readerFontSize + step)
+      .data
   }
 
   return (
-    <Row label={t('readerView.textSize')}>
-      <View className='flex-row items-center rounded-field bg-fill'>
-        <IconButton
-          icon='remove'
-          size={20}
-          label={t('readerView.smaller')}
-          {...getStepProps(-FONT_SIZE_STEP)}
-        />
-        <Text
-          aria-live='polite'
-          font='semibold'
-          className='min-w-8 text-center'>
-          {settings.readerFontSize}
-        </Text>
-        <IconButton
-          icon='add'
-          size={20}
-          label={t('readerView.larger')}
-          {...getStepProps(FONT_SIZE_STEP)}
-        />
-      </View>
-    </Row>
+    <StepperRow
+      label={t('readerView.textSize')}
+      valueText={String(settings.readerFontSize)}
+      decrement={{
+        label: t('readerView.smaller'),
+        value: getFontSize(-FONT_SIZE_STEP),
+      }}
+      increment={{
+        label: t('readerView.larger'),
+        value: getFontSize(FONT_SIZE_STEP),
+      }}
+      onChange={(fontSize) => onChange({ readerFontSize: fontSize })}
+    />
   )
 }
 
@@ -86,14 +70,9 @@ export function AppearanceSheet({
         value={settings.readerTypeface}
         onChange={(value) => onChange({ readerTypeface: value })}
       />
-      <SegmentedRow
-        label={t('readerView.theme.label')}
-        options={theme.unwrap().options.map((value) => ({
-          value,
-          label: t(`readerView.theme.${value}`),
-        }))}
+      <ThemeRow
         value={settings.theme}
-        onChange={(value) => onChange({ theme: value })}
+        onChange={(theme) => onChange({ theme })}
       />
     </MenuSheet>
   )

@@ -33,6 +33,8 @@ export function BrowserFrame({
   return (
     <View className='flex-1'>
       <KeyboardAvoidingView
+        // Flattening this view when it is visible would reattach the WebViews.
+        collapsable={false}
         aria-hidden={Boolean(overlay)}
         // The iOS WebView moves its own content clear of the keyboard.
         enabled={Platform.OS === 'android'}

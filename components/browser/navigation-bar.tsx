@@ -3,26 +3,26 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
 import { formatHost } from '@/core/browser/address'
+import type { LoadProgress } from '@/core/browser/load-state'
 import { isReadingSource } from '@/core/browser/page-source'
 import type { TabEntry } from '@/core/browser/tab-history'
+import type { Observable } from '@/core/observable'
 import { getEntryTitle } from '@/utils/reading-document.helpers'
 
 import { Icon, type IconName } from '../ui/icon'
 import { IconButton } from '../ui/icon-button'
-import { ProgressBar } from '../ui/progress'
 import { Text } from '../ui/text'
-
-/** The bar never looks empty while a request awaits its first byte. */
-const MIN_VISIBLE_PROGRESS = 0.08
+import { LoadProgressBar } from './load-progress-bar'
 
 export type NavigationBarProps = {
   entry: TabEntry
   navigation: {
+    loadProgress: Observable<LoadProgress>
     canGoForward: boolean
     goBack: () => void
     goForward: () => void
     reload: () => void
-    stop: () => void
+    stopLoading: () => void
   }
   onEditAddress: () => void
   onOpenMenu: () => void
@@ -62,7 +62,7 @@ export function NavigationBar({
 }: NavigationBarProps): ReactElement {
   const { t } = useTranslation()
   const location = describeLocation(entry)
-  const isLoading = entry.progress < 1
+  const { isLoading } = entry
 
   return (
     <View className='flex-row items-center border-b border-border px-1 pb-2 pt-1'>
@@ -105,7 +105,7 @@ export function NavigationBar({
             label={isLoading ? t('browser.stop') : t('browser.reload')}
             size={19}
             color='muted'
-            onPress={isLoading ? navigation.stop : navigation.reload}
+            onPress={isLoading ? navigation.stopLoading : navigation.reload}
           />
         )}
       </View>
@@ -115,10 +115,9 @@ export function NavigationBar({
         onPress={onOpenMenu}
       />
       {isLoading && (
-        <ProgressBar
-          label={t('browser.progress')}
-          ratio={Math.max(entry.progress, MIN_VISIBLE_PROGRESS)}
-          className='absolute inset-x-0 -bottom-px h-0.5 rounded-none'
+        <LoadProgressBar
+          entryId={entry.id}
+          loadProgress={navigation.loadProgress}
         />
       )}
     </View>

@@ -7,9 +7,9 @@ import type { PageMenuModel } from '@/core/browser/view-models'
 
 import { ScreenShortcuts } from '../home/screen-shortcuts'
 import { IconTile } from '../ui/icon'
+import { MenuSheet } from '../ui/menu-sheet'
 import { Spinner } from '../ui/progress'
 import { ActionRow } from '../ui/rows'
-import { MenuSheet } from '../ui/sheet'
 
 export function PageMenu(
   props: PageMenuModel & { onClose: () => void },

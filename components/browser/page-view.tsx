@@ -33,6 +33,8 @@ export function PageView({
   return (
     // `display: none` would destroy the native view of a hidden page.
     <View
+      // Flattening this view when it is visible would reattach the WebView.
+      collapsable={false}
       aria-hidden={!isVisible}
       pointerEvents={isVisible ? 'auto' : 'none'}
       style={[StyleSheet.absoluteFill, { opacity: isVisible ? 1 : 0 }]}>

@@ -8,6 +8,7 @@ import { type DisplaySettings, summarizeWord } from '@/core/reader/word-summary'
 import type { ListSection } from '../ui/grouped-list'
 import { IconTile } from '../ui/icon'
 import { LinkRow } from '../ui/rows'
+import { UnknownCharacterRow } from '../word/unknown-character-row'
 import { WordRow } from '../word/word-row'
 
 export type DictionaryRowProps = {
@@ -28,22 +29,6 @@ export function listDictionarySections(
       className='px-4'
       word={summarizeWord(word, settings)}
       onPress={() => onOpenWord(word)}
-    />
-  )
-  const renderUnknownCharacter = (
-    headword: string,
-    index: number,
-  ): ReactElement => (
-    <WordRow
-      key={index}
-      disabled
-      className='px-4'
-      word={{
-        headword,
-        syllables: [],
-        gloss: t('popup.noCharacterEntry'),
-        hskLevel: null,
-      }}
     />
   )
   const readAsTextRow = (
@@ -72,7 +57,11 @@ export function listDictionarySections(
       key: 'characters',
       title: t('popup.noEntry'),
       rows: results.characters.map(({ text, word }, index) =>
-        word ? renderWord(word, index) : renderUnknownCharacter(text, index),
+        word ? (
+          renderWord(word, index)
+        ) : (
+          <UnknownCharacterRow key={index} className='px-4' character={text} />
+        ),
       ),
     },
   ]

@@ -7,8 +7,8 @@ import { View } from 'react-native'
 import type { TranslationProgress } from '@/core/saved-words/export-translations'
 
 import { Button } from '../ui/button'
+import { MenuSheet } from '../ui/menu-sheet'
 import { ProgressBar } from '../ui/progress'
-import { MenuSheet } from '../ui/sheet'
 import { Text } from '../ui/text'
 
 type ProgressProps = { progress: TranslationProgress; onCancel: () => void }

@@ -6,8 +6,8 @@ import { selectFolderWords } from '@/core/saved-words/word-list'
 
 import { Dialog } from '../ui/dialog'
 import { Icon } from '../ui/icon'
+import { MenuSheet } from '../ui/menu-sheet'
 import { ActionRow } from '../ui/rows'
-import { MenuSheet } from '../ui/sheet'
 import { FolderNameDialog, type FolderNameFailure } from './folder-name-dialog'
 
 export type FolderEdit = { folder: Folder; step: 'menu' | 'rename' | 'delete' }

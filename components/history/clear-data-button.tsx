@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { Dialog } from '../ui/dialog'
 import { IconTile } from '../ui/icon'
 import { IconButton } from '../ui/icon-button'
+import { MenuSheet } from '../ui/menu-sheet'
 import { ActionRow } from '../ui/rows'
-import { MenuSheet } from '../ui/sheet'
 
 const CHOICES = [
   { kind: 'history', icon: 'time-outline' },

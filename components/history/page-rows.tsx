@@ -7,7 +7,7 @@ import type { Bookmark } from '@/core/browser/bookmarks'
 import type { Visit } from '@/core/browser/visits'
 import { containsHan } from '@/core/text/han'
 import { cn } from '@/utils/cn'
-import { formatDay } from '@/utils/visit-time.helpers'
+import { formatDay } from '@/utils/date.helpers'
 
 import { Icon, IconTile } from '../ui/icon'
 import { IconButton } from '../ui/icon-button'

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { filterVisits } from '@/core/browser/page-search'
 import { getPageId } from '@/core/browser/page-source'
 import type { Visit } from '@/core/browser/visits'
-import { formatDay, formatTime, getDayKey } from '@/utils/visit-time.helpers'
+import { formatDay, formatLocalDate, formatTime } from '@/utils/date.helpers'
 
 import type { ListSection } from '../ui/grouped-list'
 import { VisitRow } from './page-rows'
@@ -28,7 +28,7 @@ export function VisitList({
   function listDaySections(query: string): ListSection[] {
     const sections: ListSection[] = []
     for (const visit of filterVisits(visits, query)) {
-      const key = getDayKey(visit.visitedAt)
+      const key = formatLocalDate(new Date(visit.visitedAt))
       if (sections.at(-1)?.key !== key) {
         sections.push({
           key,

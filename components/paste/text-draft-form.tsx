@@ -6,15 +6,16 @@ import type { TextDraft } from '@/core/browser/view-models'
 
 import { Button } from '../ui/button'
 import { Dialog } from '../ui/dialog'
-import { TextButton } from '../ui/section'
+import { FieldError } from '../ui/field-error'
 import { Text } from '../ui/text'
+import { TextButton } from '../ui/text-button'
 import { DraftInput } from './draft-input'
 
 const BUTTON_STYLE = { flexGrow: 1, flexBasis: 120 }
 
 export function TextDraftForm(props: TextDraft): ReactElement {
   const { t } = useTranslation()
-  const { text, errorMessage, discardQuestion } = props
+  const { text, errorMessage, discardDialog } = props
 
   return (
     <View className='flex-1 gap-3 px-4 pb-3'>
@@ -29,11 +30,7 @@ export function TextDraftForm(props: TextDraft): ReactElement {
           )}
         </View>
       </View>
-      {errorMessage ? (
-        <Text role='alert' size='secondary' color='danger' className='px-1'>
-          {errorMessage}
-        </Text>
-      ) : null}
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
       <View className='flex-row flex-wrap gap-2'>
         <Button
           variant='tinted'
@@ -50,17 +47,17 @@ export function TextDraftForm(props: TextDraft): ReactElement {
           style={BUTTON_STYLE}
         />
       </View>
-      {discardQuestion && (
+      {discardDialog && (
         <Dialog
           title={t('paste.discard.title')}
           message={t('paste.discard.message')}
           action={{
             variant: 'danger',
             label: t('paste.discard.action'),
-            onPress: discardQuestion.onConfirm,
+            onPress: discardDialog.onConfirm,
           }}
           cancelLabel={t('paste.discard.cancel')}
-          onCancel={discardQuestion.onCancel}
+          onCancel={discardDialog.onCancel}
         />
       )}
     </View>

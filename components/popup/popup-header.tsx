@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import type { WordContent } from '@/core/reader/popup-model'
 import type { SpeakSession } from '@/core/speech/speak-session'
+import { useAnnouncement } from '@/utils/use-announcement'
 
 import { Text } from '../ui/text'
 import { HskBadge } from '../word/hsk-badge'
@@ -21,12 +22,12 @@ export function Headword({
   otherForms = [],
   speak,
 }: HeadwordProps): ReactElement {
+  useAnnouncement(text)
   return (
     <View className='flex-row items-start gap-2'>
       <View className='flex-1 flex-row flex-wrap items-baseline gap-x-3'>
         <Text
           role='heading'
-          aria-live='polite'
           selectable
           size='headword'
           font='hanzi'

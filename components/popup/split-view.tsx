@@ -6,8 +6,11 @@ import type { PopupMatch, SplitContent } from '@/core/reader/popup-model'
 import type { SpeakSession } from '@/core/speech/speak-session'
 
 import { Text } from '../ui/text'
+import { UnknownCharacterRow } from '../word/unknown-character-row'
 import { WordRow } from '../word/word-row'
 import { Headword } from './popup-header'
+
+const ROW_CLASSES = 'border-t border-border'
 
 type Props = {
   content: SplitContent
@@ -33,22 +36,22 @@ export function SplitView({
       </View>
       {chips}
       <View>
-        {content.characters.map(({ match, summary }) => (
-          <WordRow
-            key={match.startOffset}
-            className='border-t border-border'
-            disabled={!summary}
-            onPress={() => onSelect(match)}
-            word={
-              summary ?? {
-                headword: match.text,
-                syllables: [],
-                gloss: t('popup.noCharacterEntry'),
-                hskLevel: null,
-              }
-            }
-          />
-        ))}
+        {content.characters.map(({ match, summary }) =>
+          summary ? (
+            <WordRow
+              key={match.startOffset}
+              className={ROW_CLASSES}
+              word={summary}
+              onPress={() => onSelect(match)}
+            />
+          ) : (
+            <UnknownCharacterRow
+              key={match.startOffset}
+              className={ROW_CLASSES}
+              character={match.text}
+            />
+          ),
+        )}
       </View>
     </>
   )

@@ -4,7 +4,7 @@ import {
 } from '@gorhom/bottom-sheet'
 import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 
 import type { PopupWithSpeech } from '@/core/speech/speak-session'
 import { getReservedFolderNames } from '@/i18n/folder-names'
@@ -39,6 +39,8 @@ export function WordPopup({
   const scrollView = useRef<BottomSheetScrollViewMethods>(null)
   useEffect(() => {
     scrollView.current?.scrollTo({ y: 0, animated: false })
+    // A search field behind the open sheet can have raised the keyboard again.
+    if (content) Keyboard.dismiss()
   }, [content])
 
   if (!state) return null

@@ -92,7 +92,7 @@ function RestoreControls({ state, onRestore }: Props): ReactElement {
     <View className='gap-2'>
       <SectionHeader title={t('premium.restoreTitle')} />
       <View className='flex-row flex-wrap justify-end gap-2'>
-        <View className='shrink grow basis-40'>
+        <View className='grow basis-40'>
           <TextField
             label={t('premium.orderId')}
             value={orderId}

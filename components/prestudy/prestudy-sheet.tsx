@@ -2,14 +2,15 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import type { PrestudySession } from '@/core/reader/prestudy-session'
 import { useObservableState } from '@/utils/use-observable'
 
 import { LoadingState, MessageState } from '../ui/message-state'
-import { TextButton } from '../ui/section'
 import { Sheet } from '../ui/sheet'
 import { Text } from '../ui/text'
+import { TextButton } from '../ui/text-button'
 import { PrestudyList } from './prestudy-list'
 import { PrestudySummary } from './prestudy-summary'
 
@@ -26,8 +27,10 @@ function PrestudyMessage({
   prestudy,
 }: Props & { kind: keyof typeof MESSAGE_ICONS }): ReactElement {
   const { t } = useTranslation()
+  const insets = useSafeAreaInsets()
   return (
-    <BottomSheetScrollView contentContainerStyle={{ flexGrow: 1 }}>
+    <BottomSheetScrollView
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}>
       <MessageState
         icon={MESSAGE_ICONS[kind]}
         title={t(`prestudy.${kind}.title`)}

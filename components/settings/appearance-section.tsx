@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next'
 
 import { LANGUAGE_NAMES } from '@/core/settings/languages'
 
-import { LinkRow, SegmentedRow } from '../ui/rows'
+import { LinkRow } from '../ui/rows'
 import { Section } from '../ui/section'
 import type { SettingsSectionProps } from './section-props'
-
-const THEMES = ['system', 'light', 'dark'] as const
+import { ThemeRow } from './theme-row'
 
 export function AppearanceSection(
   props: SettingsSectionProps & { onOpenLanguages: () => void },
@@ -15,12 +14,7 @@ export function AppearanceSection(
   const { t } = useTranslation()
   return (
     <Section title={t('settings.appearance.title')}>
-      <SegmentedRow
-        label={t('settings.appearance.theme')}
-        options={THEMES.map((value) => ({
-          value,
-          label: t(`settings.appearance.themes.${value}`),
-        }))}
+      <ThemeRow
         value={props.settings.theme}
         onChange={(theme) => props.onChange({ theme })}
       />

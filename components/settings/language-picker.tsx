@@ -5,9 +5,10 @@ import { View } from 'react-native'
 import { matchesLanguageName } from '@/core/settings/language-search'
 import { type Language, LANGUAGE_NAMES } from '@/core/settings/languages'
 
+import { BackHeader } from '../ui/headers'
 import { MessageState } from '../ui/message-state'
 import { ChoiceRow } from '../ui/rows'
-import { BackHeader, Screen, ScreenScrollView } from '../ui/screen'
+import { Screen, ScreenScrollView } from '../ui/screen'
 import { Card } from '../ui/section'
 import { SearchField } from '../ui/text-field'
 

@@ -16,7 +16,7 @@ import { EngineButton, SpeedButton } from './voice-buttons'
 /** Below this width, the side margins would leave no room for the text. */
 const MIN_REGULAR_WIDTH = 360
 
-export type ReadAloudBarProps = SpeechOptionsProps & {
+type ReadAloudBarProps = SpeechOptionsProps & {
   session: ReadAloudSession
   /** Whether the page above has the app's paper color. */
   isOnPaper: boolean

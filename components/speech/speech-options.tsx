@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import type { Settings } from '@/core/settings/settings-schema'
 import {
@@ -10,9 +9,8 @@ import {
   SPEECH_SPEEDS,
 } from '@/core/speech/voice-options'
 
-import { IconButton } from '../ui/icon-button'
-import { Row, SegmentedRow } from '../ui/rows'
-import { Text } from '../ui/text'
+import { SegmentedRow } from '../ui/rows'
+import { StepperRow } from '../ui/stepper-row'
 
 type VoiceSettings = Pick<Settings, 'ttsEngine' | 'ttsSpeed'>
 
@@ -48,30 +46,13 @@ export function SpeechSpeedRow(props: RowProps): ReactElement {
   const fasterSpeed = SPEECH_SPEEDS.find((speed) => speed > ttsSpeed)
 
   return (
-    <Row label={t('speech.speed')} isLocked={props.isLocked}>
-      <View className='flex-row items-center rounded-field bg-fill'>
-        <IconButton
-          icon='remove'
-          size={20}
-          label={t('speech.slower')}
-          isDisabled={!slowerSpeed}
-          onPress={() => props.onChange({ ttsSpeed: slowerSpeed })}
-        />
-        <Text
-          aria-live='polite'
-          size='secondary'
-          font='semibold'
-          className='min-w-14 text-center'>
-          {formatSpeed(ttsSpeed, i18n.language)}
-        </Text>
-        <IconButton
-          icon='add'
-          size={20}
-          label={t('speech.faster')}
-          isDisabled={!fasterSpeed}
-          onPress={() => props.onChange({ ttsSpeed: fasterSpeed })}
-        />
-      </View>
-    </Row>
+    <StepperRow
+      label={t('speech.speed')}
+      isLocked={props.isLocked}
+      valueText={formatSpeed(ttsSpeed, i18n.language)}
+      decrement={{ label: t('speech.slower'), value: slowerSpeed }}
+      increment={{ label: t('speech.faster'), value: fasterSpeed }}
+      onChange={(speed) => props.onChange({ ttsSpeed: speed })}
+    />
   )
 }

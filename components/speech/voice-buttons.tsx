@@ -10,7 +10,7 @@ import {
 } from '@/core/speech/voice-options'
 import { formatSpeechStatus } from '@/i18n/format-speech-status'
 
-import { MenuSheet } from '../ui/sheet'
+import { MenuSheet } from '../ui/menu-sheet'
 import { Text } from '../ui/text'
 import {
   SpeechEngineRow,

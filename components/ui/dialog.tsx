@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SCRIM_COLOR } from '@/constants/design-tokens'
 import { applyAlpha } from '@/utils/color.helpers'
@@ -31,6 +32,7 @@ export function Dialog({
   onCancel,
 }: Props): ReactElement {
   const { t } = useTranslation()
+  const insets = useSafeAreaInsets()
   return (
     <Modal
       transparent
@@ -43,8 +45,10 @@ export function Dialog({
       <ThemeVariables>
         <KeyboardAvoidingView
           behavior='padding'
+          onAccessibilityEscape={onCancel}
           style={{ flex: 1, backgroundColor: applyAlpha(SCRIM_COLOR, 0.55) }}>
           <ScrollView
+            style={{ marginTop: insets.top, marginBottom: insets.bottom }}
             keyboardShouldPersistTaps='handled'
             contentContainerClassName='grow items-center justify-center p-6'>
             <View className='w-full max-w-sm gap-3 rounded-sheet bg-surface p-5'>

@@ -10,7 +10,7 @@ export function NoResultsState({
   ...texts
 }: Props): ReactElement {
   const { t } = useTranslation()
-  const action = { label: t('home.clearSearch'), onPress: onClearSearch }
+  const action = { label: t('common.clearSearch'), onPress: onClearSearch }
   return (
     <MessageState icon='search-outline' secondaryAction={action} {...texts} />
   )

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { MenuSheet } from './menu-sheet'
 import { ChoiceRow } from './rows'
-import { MenuSheet } from './sheet'
 
-export type SheetOption<Value> = {
+type SheetOption<Value> = {
   value: Value
   label: string
   description?: string

@@ -18,7 +18,8 @@ export function Spinner({
   const { colors } = usePalette()
   return (
     <GluestackSpinner
-      aria-label={t('common.loading')}
+      // The native indicator ignores `aria-label`.
+      accessibilityLabel={t('common.loading')}
       color={colors[color]}
       size={size}
     />

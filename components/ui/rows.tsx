@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
 import type { ColorName } from '@/constants/design-tokens'
+import { cn } from '@/utils/cn'
 
 import { Icon } from './icon'
 import {
@@ -25,20 +26,20 @@ type RowLabelProps = {
   isLocked?: boolean
 }
 
-export function PremiumLock({ size = 14 }: { size?: number }): ReactElement {
+function PremiumLock(): ReactElement {
   const { t } = useTranslation()
   return (
     <View accessible role='img' aria-label={t('common.premiumFeature')}>
-      <Icon name='lock-closed' size={size} color='muted' />
+      <Icon name='lock-closed' size={14} color='muted' />
     </View>
   )
 }
 
-function RowLabel(props: RowLabelProps): ReactElement {
+function RowLabel(props: RowLabelProps & { className?: string }): ReactElement {
   return (
     <>
       {props.leading}
-      <View className='shrink grow'>
+      <View className={cn('shrink grow', props.className)}>
         <View className='flex-row items-center gap-1.5'>
           <Text color={props.labelColor} className='shrink'>
             {props.label}
@@ -154,7 +155,8 @@ export function SegmentedRow<Value extends string>(
 ): ReactElement {
   return (
     <View className='min-h-row flex-row flex-wrap content-center items-center gap-x-3 gap-y-2 px-4 py-2'>
-      <RowLabel {...props} />
+      {/* React Native never wraps after a lone child that can grow and shrink. */}
+      <RowLabel {...props} className='max-w-full shrink-0' />
       <SegmentedControl {...props} />
     </View>
   )

@@ -5,9 +5,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
-import { Text, type TextSize } from './text'
+import { Text } from './text'
+import { TextButton, type TextButtonProps } from './text-button'
 
 export function Divider(): ReactElement {
   return <View className='h-px bg-border' />
@@ -25,27 +26,6 @@ export function Card({ children }: { children: ReactNode }): ReactElement {
         </Fragment>
       ))}
     </View>
-  )
-}
-
-type TextButtonProps = { label: string; onPress: () => void; size?: TextSize }
-
-/** An action in a header line. Its hit slop makes up the touch target. */
-export function TextButton({
-  label,
-  onPress,
-  size = 'label',
-}: TextButtonProps): ReactElement {
-  return (
-    <Pressable
-      role='button'
-      hitSlop={14}
-      onPress={() => onPress()}
-      className='active:opacity-50'>
-      <Text size={size} font='semibold' color='accent'>
-        {label}
-      </Text>
-    </Pressable>
   )
 }
 

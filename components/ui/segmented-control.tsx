@@ -30,8 +30,9 @@ export function SegmentedControl<Value extends string>({
           aria-checked={option.value === value}
           hitSlop={{ top: 4, bottom: 4 }}
           onPress={() => onChange(option.value)}
+          // With `grow`, React Native would widen the control to a whole line.
           className={cn(
-            'min-h-9 min-w-touch shrink grow items-center justify-center rounded-[10px] px-3 active:opacity-60',
+            'min-h-9 min-w-touch shrink items-center justify-center rounded-[10px] px-3 active:opacity-60',
             option.value === value && 'bg-raised',
           )}>
           <Text

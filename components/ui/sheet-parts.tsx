@@ -24,15 +24,11 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
   const insets = useSafeAreaInsets()
   return (
     <BottomSheetFooter {...props}>
-      {footer ? (
-        <View
-          className='bg-surface px-5 pt-3'
-          style={{ paddingBottom: Math.max(insets.bottom, 16) }}>
-          {footer}
-        </View>
-      ) : (
-        <View style={{ height: insets.bottom }} />
-      )}
+      <View
+        className='bg-surface px-5 pt-3'
+        style={{ paddingBottom: Math.max(insets.bottom, 16) }}>
+        {footer}
+      </View>
     </BottomSheetFooter>
   )
 }

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import BottomSheet from '@gorhom/bottom-sheet'
 import { Portal } from '@gorhom/portal'
 import { useIsFocused } from 'expo-router'
 import {
@@ -8,7 +8,7 @@ import {
   useId,
   useMemo,
 } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
 import Animated, { FadeOutDown } from 'react-native-reanimated'
 import {
   useSafeAreaFrame,
@@ -17,8 +17,10 @@ import {
 
 import { SIZES } from '@/constants/design-tokens'
 import { getReadingSheetHeight } from '@/utils/sheet.helpers'
+import { useAnnouncement } from '@/utils/use-announcement'
 import { useBackHandler } from '@/utils/use-back-handler'
 
+import { useSheetModality } from './sheet-host'
 import {
   SheetBackdrop,
   SheetBackground,
@@ -26,7 +28,6 @@ import {
   SheetFooterContext,
   SheetHandle,
 } from './sheet-parts'
-import { Text } from './text'
 
 const EXIT_ANIMATION = FadeOutDown.duration(150)
 const TOP_MARGIN = 24
@@ -64,6 +65,8 @@ function VisibleSheet({
   }, [frame.height, variant])
 
   useBackHandler(onClose)
+  useSheetModality({ isModal })
+  useAnnouncement(label)
   useEffect(() => Keyboard.dismiss(), [])
 
   return (
@@ -90,7 +93,7 @@ function VisibleSheet({
             backdropComponent={isModal ? SheetBackdrop : undefined}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
-            footerComponent={SheetFooter}
+            footerComponent={footer ? SheetFooter : undefined}
             // Closing at the start of the slide keeps a late `onClose` from
             // dismissing a word that was tapped during it.
             onAnimate={(_, toIndex) => toIndex === -1 && onClose()}
@@ -109,31 +112,4 @@ function VisibleSheet({
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   return useIsFocused() ? <VisibleSheet {...props} /> : null
-}
-
-type MenuSheetProps = Omit<SheetProps, 'variant' | 'label'> & { title: string }
-
-/** A modal sheet with a title above its rows. */
-export function MenuSheet({
-  title,
-  children,
-  ...sheetProps
-}: MenuSheetProps): ReactElement {
-  return (
-    <Sheet variant='modal' label={title} {...sheetProps}>
-      <BottomSheetScrollView enableFooterMarginAdjustment>
-        <View className='px-1 pb-4'>
-          <Text
-            role='heading'
-            size='header'
-            font='semibold'
-            numberOfLines={2}
-            className='px-4 pb-2 pt-1'>
-            {title}
-          </Text>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </Sheet>
-  )
 }

@@ -1,5 +1,7 @@
-import { type ReactElement, useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { useAnnouncement } from '@/utils/use-announcement'
 
 import { Icon } from './icon'
 import { Spinner } from './progress'
@@ -19,10 +21,7 @@ type Props = {
 
 /** The progress or outcome of an action, shown beside its control. */
 export function StatusMessage({ kind, message, detail }: Props): ReactElement {
-  const announcement = detail ? `${message} ${detail}` : message
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement)
-  }, [announcement])
+  useAnnouncement(detail ? `${message} ${detail}` : message)
 
   return (
     <View className='flex-row items-start gap-2.5'>

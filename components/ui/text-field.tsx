@@ -3,9 +3,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type TextInputProps, View, type ViewStyle } from 'react-native'
 
+import { FieldError } from './field-error'
 import { Icon, type IconName } from './icon'
 import { IconButton } from './icon-button'
-import { Text } from './text'
 import { usePalette } from './theme'
 
 type Props = Omit<TextInputProps, 'style'> & {
@@ -42,6 +42,7 @@ export function TextField({
           placeholder={label}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
+          maxFontSizeMultiplier={2}
           style={{ color: colors.foreground }}
           {...inputProps}
         />
@@ -55,11 +56,7 @@ export function TextField({
           />
         )}
       </Input>
-      {errorMessage ? (
-        <Text role='alert' size='label' color='danger' className='px-1'>
-          {errorMessage}
-        </Text>
-      ) : null}
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
     </View>
   )
 }

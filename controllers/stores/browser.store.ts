@@ -1,5 +1,10 @@
-import { create } from 'zustand'
+import { create, createStore } from 'zustand'
 
+import {
+  getProgressPatch,
+  type LoadEvent,
+  type LoadProgress,
+} from '@/core/browser/load-state'
 import type { PageSource } from '@/core/browser/page-source'
 import {
   closeEntries,
@@ -15,6 +20,9 @@ import {
 } from '@/core/browser/tab-history'
 
 export const useBrowserStore = create<TabHistory>(() => INITIAL_TAB_HISTORY)
+
+/** Apart from the history, so that a progress event renders only the bar. */
+export const loadProgressStore = createStore<LoadProgress>(() => ({}))
 
 export const browserActions = {
   openPage(source: PageSource): void {
@@ -33,6 +41,13 @@ export const browserActions = {
   },
   updateEntry(id: number, getPatch: EntryUpdate): void {
     useBrowserStore.setState((history) => updateEntry(history, id, getPatch))
+  },
+  reportProgress(id: number, event: LoadEvent, progress: number): void {
+    browserActions.updateEntry(id, (entry) =>
+      getProgressPatch(entry, event, progress),
+    )
+    // A finished load leaves the bar empty for the next one.
+    loadProgressStore.setState({ [id]: progress < 1 ? progress : 0 })
   },
   recreateEntry(entry: TabEntry): void {
     useBrowserStore.setState((history) => recreateEntry(history, entry))

@@ -1,8 +1,14 @@
 import { isWebUrl } from './address'
 import type { LoadFailure, TabEntry } from './tab-history'
 
+/** From 0 to 1, keyed by the `id` of a tab entry. */
+export type LoadProgress = Partial<Record<number, number>>
+
 /** The fields that every WebView load event carries. */
-type LoadEvent = Pick<TabEntry, 'url' | 'title' | 'canGoBack' | 'canGoForward'>
+export type LoadEvent = Pick<
+  TabEntry,
+  'url' | 'title' | 'canGoBack' | 'canGoForward'
+>
 
 /** Android reports `about:blank` or a `data:` URL for a generated page. */
 function getLocationPatch(
@@ -30,9 +36,10 @@ export function getProgressPatch(
   event: LoadEvent,
   progress: number,
 ): Partial<TabEntry> {
-  if (progress < 1 || entry.failure) return { progress }
+  const isLoading = progress < 1
+  if (isLoading || entry.failure) return { isLoading }
   const location = getLocationPatch(entry, event)
-  return { ...location, progress, loadedUrl: location.url ?? entry.loadedUrl }
+  return { ...location, isLoading, loadedUrl: location.url ?? entry.loadedUrl }
 }
 
 /** In a provisional failure on iOS, `event.url` is the page that stays loaded. */
@@ -43,13 +50,13 @@ export function getFailurePatch(
 ): Partial<TabEntry> {
   return event.didFailProvisionalNavigation
     ? {
-        progress: 1,
+        isLoading: false,
         url: entry.requestedUrl,
         failure: { reason, previousUrl: entry.loadedUrl },
       }
     : {
         ...getLocationPatch(entry, event),
-        progress: 1,
+        isLoading: false,
         failure: { reason, previousUrl: null },
       }
 }

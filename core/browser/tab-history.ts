@@ -1,3 +1,4 @@
+import { removeFragment } from './address'
 import type { DocumentSource, PageSource } from './page-source'
 
 /** The origin of the pages that the app generates. It never resolves. */
@@ -27,8 +28,7 @@ export type TabEntry = {
   /** The address of the last web page that finished loading. */
   loadedUrl: string | null
   title: string
-  /** From 0 to 1, and 1 when nothing is loading. */
-  progress: number
+  isLoading: boolean
   canGoBack: boolean
   canGoForward: boolean
   failure: LoadFailure | null
@@ -47,7 +47,7 @@ function createEntry(id: number, source: PageSource): TabEntry {
     requestedUrl: url,
     loadedUrl: null,
     title: '',
-    progress: source.kind === 'web' ? 0 : 1,
+    isLoading: source.kind === 'web',
     canGoBack: false,
     canGoForward: false,
     failure: null,
@@ -74,6 +74,11 @@ export function getDocumentSource({
 }: Pick<TabEntry, 'source' | 'url'>): DocumentSource | null {
   if (source.kind === 'start') return null
   return source.kind === 'web' ? { kind: 'web', url } : source
+}
+
+/** Changes whenever the tab shows another document. */
+export function getDocumentKey({ id, url, failure }: TabEntry): string {
+  return JSON.stringify([id, removeFragment(url), failure])
 }
 
 /** The address of a web page or of the article in reader view. */
@@ -106,15 +111,26 @@ export function closeEntries(history: TabHistory): TabHistory {
   return pushEntry({ ...history, index: -1 }, { kind: 'start' })
 }
 
+function applyPatch(entry: TabEntry, patch: Partial<TabEntry>): TabEntry {
+  const isUnchanged = Object.entries(patch).every(
+    ([key, value]) => entry[key as keyof TabEntry] === value,
+  )
+  return isUnchanged ? entry : { ...entry, ...patch }
+}
+
+/** Returns `history` itself when the patch changes nothing, so nothing renders. */
 export function updateEntry(
   history: TabHistory,
   id: number,
   getPatch: EntryUpdate,
 ): TabHistory {
   const entries = history.entries.map((entry) =>
-    entry.id === id ? { ...entry, ...getPatch(entry) } : entry,
+    entry.id === id ? applyPatch(entry, getPatch(entry)) : entry,
   )
-  return { ...history, entries }
+  const isUnchanged = entries.every(
+    (entry, index) => entry === history.entries[index],
+  )
+  return isUnchanged ? history : { ...history, entries }
 }
 
 /** Loads the entry's latest address again, in a new WebView. */

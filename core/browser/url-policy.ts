@@ -4,7 +4,7 @@ import { isWebUrl } from './address'
  * `web` loads in the browser, `phone` and `email` open another app after a
  * question, `blank` is an empty frame, and `blocked` never loads.
  */
-export type UrlKind = 'web' | 'phone' | 'email' | 'blank' | 'blocked'
+type UrlKind = 'web' | 'phone' | 'email' | 'blank' | 'blocked'
 
 export type ExternalLink = { kind: 'phone' | 'email'; url: string }
 

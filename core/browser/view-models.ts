@@ -22,5 +22,5 @@ export type TextDraft = {
   onClear: () => void
   onRead: () => void
   /** Set while clearing the text or leaving the screen awaits an answer. */
-  discardQuestion: { onConfirm: () => void; onCancel: () => void } | null
+  discardDialog: { onConfirm: () => void; onCancel: () => void } | null
 }

@@ -18,9 +18,9 @@ import {
 } from './page-source'
 import { MAX_TEXT_LENGTH } from './pasted-text'
 
-export const MAX_VISIT_COUNT = 1_000
+const MAX_VISIT_COUNT = 1_000
 /** For all pasted texts together, because MMKV maps its whole file into memory. */
-export const MAX_STORED_CHARACTER_COUNT = 10 * MAX_TEXT_LENGTH
+const MAX_STORED_CHARACTER_COUNT = 10 * MAX_TEXT_LENGTH
 
 const visitSchema = z.object({
   page: pageReferenceSchema,

@@ -1,14 +1,8 @@
 import { createBackupText } from '@/core/backup/backup-file'
+import { formatLocalDate } from '@/utils/date.helpers'
 
-import { useFileSharing } from '../export/use-file-sharing'
+import { useFileSharing } from '../use-file-sharing'
 import { usePlatformServices } from '../use-platform-services'
-
-/** YYYY-MM-DD in the device's time zone. */
-function formatLocalDate(date: Date): string {
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-    .map((part) => String(part).padStart(2, '0'))
-    .join('-')
-}
 
 export function useBackup(): {
   isCreatingFile: boolean

@@ -10,14 +10,14 @@ import { getWebUrl } from '@/core/browser/tab-history'
 import type { Visit } from '@/core/browser/visits'
 import type { DisplaySettings } from '@/core/reader/word-summary'
 
-import { useBookmarks } from '../home/use-bookmarks'
-import { useHistory } from '../home/use-history'
-import { useOpenText } from '../home/use-open-text'
+import { useBookmarks } from '../history/use-bookmarks'
+import { useHistory } from '../history/use-history'
+import { useOpenText } from '../paste/use-open-text'
 import { useDictionary } from '../use-dictionary'
 import { useSettings } from '../use-settings'
 import type { Browser } from './use-browser'
 
-export type AddressEditorModel = {
+type AddressEditorModel = {
   isOpen: boolean
   text: string
   suggestions: Suggestions

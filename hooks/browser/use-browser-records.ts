@@ -15,7 +15,7 @@ import { subscribeToKeys } from '@/core/storage/observable-storage'
 import type { AppStorage, RecordStorage } from '@/core/storage/record-storage'
 import { getEntryTitle } from '@/utils/reading-document.helpers'
 
-import { canOpenSource, recordVisit } from '../home/use-history'
+import { canOpenSource, recordVisit } from '../history/use-history'
 import { usePlatformServices } from '../use-platform-services'
 
 /** Android reports a failed load as finished just before it reports the error. */
@@ -53,7 +53,7 @@ function recordEntry(storage: RecordStorage, entryId: number): void {
 export function useBrowserRecords(): boolean {
   const { storage } = usePlatformServices()
   const { records, history } = storage
-  const { id, source, url, loadedUrl, title, progress, failure } =
+  const { id, source, url, loadedUrl, title, isLoading, failure } =
     useBrowserStore(getCurrentEntry)
   const [isRestored, setIsRestored] = useState(false)
 
@@ -87,7 +87,7 @@ export function useBrowserRecords(): boolean {
     writeLastPage(history, lastPage).catch(() => undefined)
   }, [history, isRestored, source, url])
 
-  const isLoaded = progress === 1 && !failure
+  const isLoaded = !isLoading && !failure
   useEffect(() => {
     if (isReadingSource(source)) {
       recordEntry(history, id)

@@ -2,7 +2,11 @@ import { useEffect, useMemo } from 'react'
 import type { LayoutChangeEvent } from 'react-native'
 
 import { useBrowserStore } from '@/controllers/stores/browser.store'
-import { getCurrentEntry, type TabEntry } from '@/core/browser/tab-history'
+import {
+  getCurrentEntry,
+  getDocumentKey,
+  type TabEntry,
+} from '@/core/browser/tab-history'
 import type { PageSession } from '@/core/reader/page-session'
 import {
   createPrestudySession,
@@ -13,7 +17,7 @@ import { useObservable } from '@/utils/use-observable'
 import { type Reader, showReaderNotice, useReader } from '../reader/use-reader'
 import { usePremiumGate } from '../use-premium-gate'
 import { type LinkPolicy, useLinkPolicy } from './use-link-policy'
-import { getDocumentKey, usePageSession } from './use-page-session'
+import { usePageSession } from './use-page-session'
 import { type PageViewModel, usePageViews } from './use-page-views'
 import { useSheetOverlap } from './use-sheet-overlap'
 import { type TabNavigation, useTabNavigation } from './use-tab-navigation'

@@ -1,14 +1,13 @@
+import { useIsFocused } from 'expo-router'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { WebViewProps } from 'react-native-webview'
 
 import { useBrowserStore } from '@/controllers/stores/browser.store'
 import { isSameDocument } from '@/core/browser/address'
 import { getCurrentEntry, type TabEntry } from '@/core/browser/tab-history'
 import { classifyUrl, type ExternalLink } from '@/core/browser/url-policy'
-import { showToast } from '@/utils/toast.helpers'
 
-import { usePlatformServices } from '../use-platform-services'
+import { useOpenExternalUrl } from '../use-open-external-url'
 import type { TabNavigation } from './use-tab-navigation'
 
 export type LinkPolicy = {
@@ -20,13 +19,14 @@ export type LinkPolicy = {
 
 /** Decides what becomes of each URL that a page tries to open. */
 export function useLinkPolicy(navigation: TabNavigation): LinkPolicy {
-  const { t } = useTranslation()
-  const { openExternalUrl } = usePlatformServices()
+  const openExternalUrl = useOpenExternalUrl()
+  const isFocused = useIsFocused()
   const currentId = useBrowserStore((history) => getCurrentEntry(history).id)
   const [pendingLink, setPendingLink] = useState<ExternalLink | null>(null)
 
   function openLink(entry: TabEntry, url: string): void {
-    if (entry.id !== currentId) return
+    // A hidden page's scripts keep running, and must open no dialog.
+    if (entry.id !== currentId || !isFocused) return
     const kind = classifyUrl(url)
     if (kind === 'web') navigation.followLink(url)
     if (kind === 'phone' || kind === 'email') {
@@ -37,9 +37,7 @@ export function useLinkPolicy(navigation: TabNavigation): LinkPolicy {
 
   function confirmLink({ url }: ExternalLink): void {
     setPendingLink(null)
-    openExternalUrl(url).catch(() =>
-      showToast({ kind: 'error', message: t('browser.externalLink.noApp') }),
-    )
+    openExternalUrl(url)
   }
 
   return {

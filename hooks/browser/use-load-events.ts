@@ -2,11 +2,7 @@ import { useRef } from 'react'
 import type { WebViewProps } from 'react-native-webview'
 
 import { browserActions } from '@/controllers/stores/browser.store'
-import {
-  getFailurePatch,
-  getProgressPatch,
-  getStartPatch,
-} from '@/core/browser/load-state'
+import { getFailurePatch, getStartPatch } from '@/core/browser/load-state'
 import type { TabEntry } from '@/core/browser/tab-history'
 
 import { useIsOnline } from '../use-is-online'
@@ -30,7 +26,7 @@ export function useLoadEvents(
       return
     }
     browserActions.updateEntry(entry.id, () => ({
-      progress: 1,
+      isLoading: false,
       canGoBack: false,
       canGoForward: false,
       failure: { reason: 'failed', previousUrl: null },
@@ -43,13 +39,13 @@ export function useLoadEvents(
         getStartPatch(latest, nativeEvent),
       ),
     onLoadProgress: ({ nativeEvent }) =>
-      browserActions.updateEntry(entry.id, (latest) =>
-        getProgressPatch(latest, nativeEvent, nativeEvent.progress),
+      browserActions.reportProgress(
+        entry.id,
+        nativeEvent,
+        nativeEvent.progress,
       ),
     onLoad({ nativeEvent }) {
-      browserActions.updateEntry(entry.id, (latest) =>
-        getProgressPatch(latest, nativeEvent, 1),
-      )
+      browserActions.reportProgress(entry.id, nativeEvent, 1)
       // Images and late content have moved the text since the page was ready.
       scrollPositions.restorePosition(entry)
       scrollPositions.cancelRestore(entry.id)

@@ -6,15 +6,18 @@ import {
   useBrowserStore,
 } from '@/controllers/stores/browser.store'
 import { findBookmark } from '@/core/browser/bookmarks'
-import { getCurrentEntry, getWebUrl } from '@/core/browser/tab-history'
+import {
+  getCurrentEntry,
+  getDocumentKey,
+  getWebUrl,
+} from '@/core/browser/tab-history'
 import type { PageMenuModel } from '@/core/browser/view-models'
+import { openHomeScreen } from '@/utils/navigation.helpers'
 import { getEntryTitle } from '@/utils/reading-document.helpers'
 import { showToast } from '@/utils/toast.helpers'
 
-import { useBookmarks } from '../home/use-bookmarks'
-import { openHomeScreen } from '../home/use-start-page'
+import { useBookmarks } from '../history/use-bookmarks'
 import type { Browser } from './use-browser'
-import { getDocumentKey } from './use-page-session'
 
 export function usePageMenu({
   entry,

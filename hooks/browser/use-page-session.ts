@@ -3,9 +3,9 @@ import { useEffect, useMemo } from 'react'
 import pageScripts from '@/assets/generated/page-scripts.json'
 import { useBrowserStore } from '@/controllers/stores/browser.store'
 import { usePreferencesStore } from '@/controllers/stores/preferences.store'
-import { removeFragment } from '@/core/browser/address'
 import {
   getCurrentEntry,
+  getDocumentKey,
   getWebUrl,
   type TabEntry,
 } from '@/core/browser/tab-history'
@@ -31,11 +31,6 @@ function createWebViewPort(entryId: number): PagePort {
       runScript(`${pageScripts.articleScript};true`),
     getSourceUrl: () => getWebUrl(getCurrentEntry(useBrowserStore.getState())),
   }
-}
-
-/** Changes whenever the tab shows another document. */
-export function getDocumentKey({ id, url, failure }: TabEntry): string {
-  return JSON.stringify([id, removeFragment(url), failure])
 }
 
 /** The reader's session with the page that `entry` shows. */

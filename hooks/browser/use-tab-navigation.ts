@@ -5,20 +5,24 @@ import { BackHandler } from 'react-native'
 
 import {
   browserActions,
+  loadProgressStore,
   useBrowserStore,
 } from '@/controllers/stores/browser.store'
+import type { LoadProgress } from '@/core/browser/load-state'
 import { getCurrentEntry, type TabEntry } from '@/core/browser/tab-history'
+import type { Observable } from '@/core/observable'
 import { showToast } from '@/utils/toast.helpers'
 
 import { useIsOnline } from '../use-is-online'
 import { getWebView } from './web-view-registry'
 
 export type TabNavigation = {
+  loadProgress: Observable<LoadProgress>
   canGoForward: boolean
   goBack: () => void
   goForward: () => void
   reload: () => void
-  stop: () => void
+  stopLoading: () => void
   /** Opens `url` as if the learner had followed a link on the current page. */
   followLink: (url: string) => void
   /** Returns true, after saying so, if a load now would lose a readable page. */
@@ -70,6 +74,7 @@ export function useTabNavigation(): TabNavigation {
   }
 
   return {
+    loadProgress: loadProgressStore,
     canGoForward:
       entry.canGoForward || history.index < history.entries.length - 1,
     goBack,
@@ -84,7 +89,7 @@ export function useTabNavigation(): TabNavigation {
       if (refuseOfflineLoad()) return
       browserActions.updateEntry(entry.id, () => ({
         failure: null,
-        progress: 0,
+        isLoading: true,
       }))
       if (entry.failure?.previousUrl) {
         navigateInPage(entry, entry.url)
@@ -96,9 +101,9 @@ export function useTabNavigation(): TabNavigation {
       }
     },
 
-    stop() {
+    stopLoading() {
       getWebView(entry.id)?.stopLoading()
-      browserActions.updateEntry(entry.id, () => ({ progress: 1 }))
+      browserActions.updateEntry(entry.id, () => ({ isLoading: false }))
     },
 
     followLink(url) {

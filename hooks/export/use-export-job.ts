@@ -11,10 +11,10 @@ import type { SavedWord } from '@/core/saved-words/schemas'
 import { createTranslator } from '@/core/translation/translator'
 import { getFolderName } from '@/i18n/folder-names'
 
+import { useWordRepository } from '../saved-words/use-word-repository'
+import { useFileSharing } from '../use-file-sharing'
 import { usePlatformServices } from '../use-platform-services'
-import { useWordRepository } from '../words/use-word-repository'
 import type { ExportSelection } from './use-export-options'
-import { useFileSharing } from './use-file-sharing'
 
 type ExportStep =
   | { name: 'idle' }

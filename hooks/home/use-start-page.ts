@@ -1,16 +1,15 @@
-import { router } from 'expo-router'
-
 import { listStoriesForLevel, type Story } from '@/constants/stories'
 import { browserActions } from '@/controllers/stores/browser.store'
 import type { Bookmark } from '@/core/browser/bookmarks'
 import type { HomeScreenName } from '@/core/browser/view-models'
 import type { Visit } from '@/core/browser/visits'
+import { openHomeScreen } from '@/utils/navigation.helpers'
 
+import { useBookmarks } from '../history/use-bookmarks'
+import { useHistory } from '../history/use-history'
 import { useSettings } from '../use-settings'
-import { useBookmarks } from './use-bookmarks'
-import { useHistory } from './use-history'
 
-export type StartPageModel = {
+type StartPageModel = {
   /** The closest to the learner's level first. */
   stories: Story[]
   bookmarks: Bookmark[]
@@ -19,10 +18,6 @@ export type StartPageModel = {
   onOpenUrl: (url: string) => void
   onOpenVisit: (visit: Visit) => void
   onOpenScreen: (name: HomeScreenName) => void
-}
-
-export function openHomeScreen(name: HomeScreenName): void {
-  router.navigate(`/${name}`)
 }
 
 export function useStartPage(): StartPageModel {

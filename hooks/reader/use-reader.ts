@@ -17,9 +17,9 @@ import { formatNotice } from '@/i18n/format-notice'
 import { showToast } from '@/utils/toast.helpers'
 
 import { createSpeechHost } from '../speech/speech-host'
-import { useScreenExit } from '../speech/use-screen-exit'
 import { useDictionary } from '../use-dictionary'
 import { usePlatformServices } from '../use-platform-services'
+import { useScreenExit } from '../use-screen-exit'
 
 export type Reader = {
   controller: ReaderController

@@ -5,8 +5,8 @@ import { i18n } from '@/i18n'
 import { showToast } from '@/utils/toast.helpers'
 import { useObservableState } from '@/utils/use-observable'
 
+import { useAppSessions } from '../app/use-app-sessions'
 import { useDictionary } from '../use-dictionary'
-import { useAppSessions } from './use-app-sessions'
 
 type DictionaryUpdate = {
   version: number

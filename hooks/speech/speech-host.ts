@@ -4,9 +4,8 @@ import { updateSettings } from '@/core/settings/update-settings'
 import type { SpeechHost } from '@/core/speech/speech-host'
 import { i18n } from '@/i18n'
 import type { PlatformServices } from '@/services/platform-services'
+import { openPremiumScreen } from '@/utils/navigation.helpers'
 import { showToast } from '@/utils/toast.helpers'
-
-import { openPremiumScreen } from '../use-premium-gate'
 
 export function createSpeechHost(
   { audioPlayer, api, storage }: PlatformServices,

@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useMemo } from 'react'
 
+import { getDocumentKey } from '@/core/browser/tab-history'
 import type { Settings } from '@/core/settings/settings-schema'
 import {
   createReadAloudSession,
@@ -7,15 +8,14 @@ import {
 } from '@/core/speech/read-aloud-session'
 
 import type { Browser } from '../browser/use-browser'
-import { getDocumentKey } from '../browser/use-page-session'
+import { useScreenExit } from '../use-screen-exit'
 import {
   type UpdateSettings,
   useSettings,
   useUpdateSettings,
 } from '../use-settings'
-import { useScreenExit } from './use-screen-exit'
 
-export type ReadAloud = {
+type ReadAloud = {
   session: ReadAloudSession
   settings: Settings
   isOnPaper: boolean

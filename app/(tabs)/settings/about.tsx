@@ -1,11 +1,13 @@
+import Constants from 'expo-constants'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { CreditSection } from '@/components/settings/credit-section'
 import { InfoRow } from '@/components/settings/info-row'
+import { BackHeader } from '@/components/ui/headers'
 import { Logo } from '@/components/ui/logo'
-import { BackHeader, Screen, ScreenScrollView } from '@/components/ui/screen'
+import { Screen, ScreenScrollView } from '@/components/ui/screen'
 import { Section } from '@/components/ui/section'
 import { Text } from '@/components/ui/text'
 import { APP_NAME } from '@/constants/app'
@@ -14,12 +16,12 @@ import {
   DICTIONARY_LICENSE_ADDRESS,
   FONT_CREDITS,
 } from '@/constants/credits'
-import { useAbout } from '@/hooks/settings/use-about'
+import { useOpenExternalUrl } from '@/hooks/use-open-external-url'
 import { leaveScreen } from '@/utils/navigation.helpers'
 
 export default function AboutScreen(): ReactElement {
   const { t } = useTranslation()
-  const { appVersion, openLink } = useAbout()
+  const openLink = useOpenExternalUrl()
 
   return (
     <Screen hasTabBar>
@@ -34,7 +36,7 @@ export default function AboutScreen(): ReactElement {
             {t('about.tagline')}
           </Text>
           <Text selectable size='secondary' color='muted'>
-            {t('about.version', { version: appVersion })}
+            {t('about.version', { version: Constants.expoConfig?.version })}
           </Text>
         </View>
         <CreditSection

@@ -6,15 +6,16 @@ import {
   RestoreErrorDialog,
   RestorePreviewDialog,
 } from '@/components/backup/restore-dialogs'
+import { WordListGate } from '@/components/saved-words/word-list-gate'
+import { BackHeader } from '@/components/ui/headers'
 import { IconTile } from '@/components/ui/icon'
 import { Spinner } from '@/components/ui/progress'
 import { ActionRow } from '@/components/ui/rows'
-import { BackHeader, Screen, ScreenScrollView } from '@/components/ui/screen'
+import { Screen, ScreenScrollView } from '@/components/ui/screen'
 import { Section } from '@/components/ui/section'
-import { WordListGate } from '@/components/words/word-list-status'
 import { useBackup } from '@/hooks/backup/use-backup'
 import { useRestore } from '@/hooks/backup/use-restore'
-import { useWordList } from '@/hooks/words/use-word-list'
+import { useWordList } from '@/hooks/saved-words/use-word-list'
 import { leaveScreen } from '@/utils/navigation.helpers'
 
 export default function BackupScreen(): ReactElement {

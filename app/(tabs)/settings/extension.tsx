@@ -1,15 +1,17 @@
-import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 
 import { SetupSteps } from '@/components/extension-setup/setup-steps'
+import { BackHeader } from '@/components/ui/headers'
 import { MessageState } from '@/components/ui/message-state'
-import { BackHeader, Screen, ScreenScrollView } from '@/components/ui/screen'
+import { Screen, ScreenScrollView } from '@/components/ui/screen'
+import { useBrowserTab } from '@/hooks/browser/use-browser-tab'
 import { leaveScreen } from '@/utils/navigation.helpers'
 
 export default function ExtensionSetupScreen(): ReactElement {
   const { t } = useTranslation()
+  const browserTab = useBrowserTab()
   return (
     <Screen hasTabBar>
       <BackHeader title={t('extensionSetup.title')} onBack={leaveScreen} />
@@ -21,7 +23,7 @@ export default function ExtensionSetupScreen(): ReactElement {
             message={t('extensionSetup.android.message')}
             action={{
               label: t('extensionSetup.android.action'),
-              onPress: () => router.navigate('/'),
+              onPress: browserTab.showTab,
             }}
           />
         ) : (

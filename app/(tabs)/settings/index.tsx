@@ -13,12 +13,14 @@ import {
   SpeechEngineRow,
   SpeechSpeedRow,
 } from '@/components/speech/speech-options'
-import { Screen, ScreenScrollView, TitleHeader } from '@/components/ui/screen'
+import { TitleHeader } from '@/components/ui/headers'
+import { Screen, ScreenScrollView } from '@/components/ui/screen'
 import { Section } from '@/components/ui/section'
 import { useDictionaryUpdate } from '@/hooks/settings/use-dictionary-update'
 import { useSampleWords } from '@/hooks/settings/use-sample-words'
-import { openPremiumScreen, usePremiumGate } from '@/hooks/use-premium-gate'
+import { usePremiumGate } from '@/hooks/use-premium-gate'
 import { useSettings, useUpdateSettings } from '@/hooks/use-settings'
+import { openPremiumScreen } from '@/utils/navigation.helpers'
 
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation()

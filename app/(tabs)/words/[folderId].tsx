@@ -8,26 +8,24 @@ import {
   FolderEditor,
 } from '@/components/folders/folder-editor'
 import { WordPopup } from '@/components/popup/word-popup'
+import { SavedWordList } from '@/components/saved-words/saved-word-list'
+import { WordListGate } from '@/components/saved-words/word-list-gate'
+import { BackHeader } from '@/components/ui/headers'
 import { IconButton } from '@/components/ui/icon-button'
-import { BackHeader, Screen } from '@/components/ui/screen'
-import { SavedWordList } from '@/components/words/saved-word-list'
-import { WordListGate } from '@/components/words/word-list-status'
+import { Screen } from '@/components/ui/screen'
+import { useBrowserTab } from '@/hooks/browser/use-browser-tab'
 import { useReader } from '@/hooks/reader/use-reader'
+import { useFolder } from '@/hooks/saved-words/use-folder'
+import { useFolderActions } from '@/hooks/saved-words/use-folder-actions'
+import { useWordActions } from '@/hooks/saved-words/use-word-actions'
+import { useWordList } from '@/hooks/saved-words/use-word-list'
 import { useSettings } from '@/hooks/use-settings'
-import { useFolder } from '@/hooks/words/use-folder'
-import { useFolderActions } from '@/hooks/words/use-folder-actions'
-import { useWordActions } from '@/hooks/words/use-word-actions'
-import { useWordList } from '@/hooks/words/use-word-list'
-import {
-  openBrowserTab,
-  openExportScreen,
-  openSourcePage,
-} from '@/hooks/words/word-routes'
 import { getFolderName } from '@/i18n/folder-names'
-import { leaveScreen } from '@/utils/navigation.helpers'
+import { leaveScreen, openExportScreen } from '@/utils/navigation.helpers'
 
 export default function FolderScreen(): ReactElement {
   const { t } = useTranslation()
+  const browserTab = useBrowserTab()
   const { folderId } = useLocalSearchParams<{ folderId: string }>()
   const settings = useSettings()
   const wordList = useWordList()
@@ -65,11 +63,11 @@ export default function FolderScreen(): ReactElement {
           onMove={wordActions.moveWord}
           onDelete={wordActions.deleteWord}
           onCreateFolder={folderActions.createFolder}
-          onStartReading={openBrowserTab}
+          onStartReading={browserTab.showTab}
         />
       </WordListGate>
 
-      <WordPopup popup={popup} onOpenUrl={openSourcePage} />
+      <WordPopup popup={popup} onOpenUrl={browserTab.openUrl} />
       {folderEdit && (
         <FolderEditor
           edit={folderEdit}

@@ -8,20 +8,22 @@ import {
 } from '@/components/folders/folder-editor'
 import { FolderList } from '@/components/folders/folder-list'
 import { FolderNameDialog } from '@/components/folders/folder-name-dialog'
+import { WordListGate } from '@/components/saved-words/word-list-gate'
+import { TitleHeader } from '@/components/ui/headers'
 import { IconButton } from '@/components/ui/icon-button'
-import { Screen, TitleHeader } from '@/components/ui/screen'
-import { WordListGate } from '@/components/words/word-list-status'
-import { useFolderActions } from '@/hooks/words/use-folder-actions'
-import { useWordList } from '@/hooks/words/use-word-list'
+import { Screen } from '@/components/ui/screen'
+import { useBrowserTab } from '@/hooks/browser/use-browser-tab'
+import { useFolderActions } from '@/hooks/saved-words/use-folder-actions'
+import { useWordList } from '@/hooks/saved-words/use-word-list'
 import {
-  openBrowserTab,
   openExportScreen,
   openFolderScreen,
   openKnownWordsScreen,
-} from '@/hooks/words/word-routes'
+} from '@/utils/navigation.helpers'
 
 export default function WordsScreen(): ReactElement {
   const { t } = useTranslation()
+  const browserTab = useBrowserTab()
   const wordList = useWordList()
   const folderActions = useFolderActions()
   const [isCreatingFolder, setIsCreatingFolder] = useState(false)
@@ -46,7 +48,7 @@ export default function WordsScreen(): ReactElement {
           onOpenKnownWords={openKnownWordsScreen}
           onEdit={setFolderEdit}
           onReorder={folderActions.reorderFolders}
-          onStartReading={openBrowserTab}
+          onStartReading={browserTab.showTab}
         />
       </WordListGate>
 

@@ -2,18 +2,20 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { WordPopup } from '@/components/popup/word-popup'
-import { BackHeader, Screen } from '@/components/ui/screen'
-import { KnownWordList } from '@/components/words/known-word-list'
-import { WordListGate } from '@/components/words/word-list-status'
+import { KnownWordList } from '@/components/saved-words/known-word-list'
+import { WordListGate } from '@/components/saved-words/word-list-gate'
+import { BackHeader } from '@/components/ui/headers'
+import { Screen } from '@/components/ui/screen'
+import { useBrowserTab } from '@/hooks/browser/use-browser-tab'
 import { useReader } from '@/hooks/reader/use-reader'
+import { useWordActions } from '@/hooks/saved-words/use-word-actions'
+import { useWordList } from '@/hooks/saved-words/use-word-list'
 import { useSettings } from '@/hooks/use-settings'
-import { useWordActions } from '@/hooks/words/use-word-actions'
-import { useWordList } from '@/hooks/words/use-word-list'
-import { openBrowserTab, openSourcePage } from '@/hooks/words/word-routes'
 import { leaveScreen } from '@/utils/navigation.helpers'
 
 export default function KnownWordsScreen(): ReactElement {
   const { t } = useTranslation()
+  const browserTab = useBrowserTab()
   const settings = useSettings()
   const { knownWords, status, reload } = useWordList()
   const { popup } = useReader()
@@ -33,10 +35,10 @@ export default function KnownWordsScreen(): ReactElement {
           settings={settings}
           onOpen={openWord}
           onUnmark={unmarkKnown}
-          onStartReading={openBrowserTab}
+          onStartReading={browserTab.showTab}
         />
       </WordListGate>
-      <WordPopup popup={popup} onOpenUrl={openSourcePage} />
+      <WordPopup popup={popup} onOpenUrl={browserTab.openUrl} />
     </Screen>
   )
 }

@@ -11,11 +11,15 @@ import type {
   WordSnapshot,
 } from '@/core/saved-words/schemas'
 import { getFolderName } from '@/i18n/folder-names'
-import { showToast } from '@/utils/toast.helpers'
+import {
+  showSaveFailure,
+  showToast,
+  showUndoToast,
+} from '@/utils/toast.helpers'
 
 import { useDictionary } from '../use-dictionary'
 import { useSettings } from '../use-settings'
-import { showSaveFailure, useWordRepository } from './use-word-repository'
+import { useWordRepository } from './use-word-repository'
 
 type WordActions = {
   /** Not a lookup: the word's count stays the same. */
@@ -31,15 +35,6 @@ export function useWordActions(popup: PopupSession): WordActions {
   const dictionary = useDictionary()
   const settings = useSettings()
   const repository = useWordRepository()
-
-  function offerUndo(message: string, undoChange: () => Promise<void>): void {
-    const onPress = (): Promise<void> => undoChange().catch(showSaveFailure)
-    showToast({
-      kind: 'success',
-      message,
-      action: { label: t('common.undo'), onPress },
-    })
-  }
 
   return {
     openWord(word) {
@@ -67,7 +62,7 @@ export function useWordActions(popup: PopupSession): WordActions {
       repository
         .unsaveWord(word.entryId)
         .then(
-          () => offerUndo(message, () => repository.restoreWord(word)),
+          () => showUndoToast(message, () => repository.restoreWord(word)),
           showSaveFailure,
         )
     },
@@ -82,7 +77,7 @@ export function useWordActions(popup: PopupSession): WordActions {
         repository.setKnown(word.entryId, { ...options, isKnown: true })
       repository
         .setKnown(word.entryId, options)
-        .then(() => offerUndo(message, markKnown), showSaveFailure)
+        .then(() => showUndoToast(message, markKnown), showSaveFailure)
     },
   }
 }

@@ -6,11 +6,11 @@ import {
   searchDictionary,
 } from '@/core/browser/dictionary-search'
 
-import { openInBrowser } from '../browser/open-in-browser'
+import { useBrowserTab } from '../browser/use-browser-tab'
+import { useOpenText } from '../paste/use-open-text'
 import { useDictionary } from '../use-dictionary'
-import { useOpenText } from './use-open-text'
 
-export type DictionarySearchModel = {
+type DictionarySearchModel = {
   query: string
   hasInitialQuery: boolean
   results: DictionaryResults
@@ -20,7 +20,8 @@ export type DictionarySearchModel = {
 
 export function useDictionarySearch(): DictionarySearchModel {
   const dictionary = useDictionary()
-  const openText = useOpenText(openInBrowser)
+  const browserTab = useBrowserTab()
+  const openText = useOpenText(browserTab.openPage)
   const initialQuery = String(useLocalSearchParams().query ?? '')
   const [query, setQuery] = useState(initialQuery)
 

@@ -12,9 +12,9 @@ import type { Folder, SavedWord } from '@/core/saved-words/schemas'
 
 import type { FolderNameFailure } from '../folders/folder-name-dialog'
 import { FolderPickerSheet } from '../folders/folder-picker-sheet'
+import { NoWordsMessage } from './no-words-message'
 import { SavedWordRow } from './saved-word-row'
 import { SearchableWordList } from './searchable-word-list'
-import { NoWordsMessage } from './word-list-status'
 
 type Props = {
   words: SavedWord[]

@@ -30,17 +30,3 @@ export function WordListGate({
     </ScreenScrollView>
   )
 }
-
-export function NoWordsMessage(props: {
-  onStartReading: () => void
-}): ReactElement {
-  const { t } = useTranslation()
-  return (
-    <MessageState
-      icon='bookmark-outline'
-      title={t('words.empty.title')}
-      message={t('words.empty.message')}
-      action={{ label: t('words.startReading'), onPress: props.onStartReading }}
-    />
-  )
-}

@@ -4,8 +4,6 @@ import {
   createWordRepository,
   type WordRepository,
 } from '@/core/saved-words/word-repository'
-import { i18n } from '@/i18n'
-import { showToast } from '@/utils/toast.helpers'
 
 import { usePlatformServices } from '../use-platform-services'
 
@@ -15,8 +13,4 @@ export function useWordRepository(): WordRepository {
     () => createWordRepository({ storage: storage.records, createId }),
     [storage, createId],
   )
-}
-
-export function showSaveFailure(): void {
-  showToast({ kind: 'error', message: i18n.t('common.saveFailed') })
 }

@@ -9,7 +9,7 @@ import { PREFERENCE_KEY_PREFIXES } from '@/core/reader/preferences'
 import { subscribeToKeys } from '@/core/storage/observable-storage'
 import { i18n } from '@/i18n'
 
-import { usePlatformServices } from './use-platform-services'
+import { usePlatformServices } from '../use-platform-services'
 
 /** Keeps the preferences and the interface language equal to the records. */
 export function useStorageSync(): void {

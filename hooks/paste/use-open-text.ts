@@ -8,8 +8,8 @@ import {
 } from '@/core/browser/pasted-text'
 import { showToast } from '@/utils/toast.helpers'
 
+import { recordVisit } from '../history/use-history'
 import { usePlatformServices } from '../use-platform-services'
-import { recordVisit } from './use-history'
 
 /** Returns a function that adds a text to the history and opens it. */
 export function useOpenText(

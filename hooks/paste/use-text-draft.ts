@@ -9,15 +9,16 @@ import { useTranslation } from 'react-i18next'
 import { countCharacters, MAX_TEXT_LENGTH } from '@/core/browser/pasted-text'
 import type { TextDraft } from '@/core/browser/view-models'
 
-import { openInBrowser } from '../browser/open-in-browser'
+import { useBrowserTab } from '../browser/use-browser-tab'
 import { usePlatformServices } from '../use-platform-services'
 import { useOpenText } from './use-open-text'
 
 export function useTextDraft(): TextDraft {
   const { t } = useTranslation()
+  const browserTab = useBrowserTab()
   const { readClipboardText } = usePlatformServices()
   const navigation = useNavigation()
-  const openText = useOpenText(openInBrowser)
+  const openText = useOpenText(browserTab.openPage)
   const [text, setText] = useState('')
   const [errorMessage, setErrorMessage] = useState<string | null>(null)
   const [pendingAction, setPendingAction] = useState<
@@ -59,7 +60,7 @@ export function useTextDraft(): TextDraft {
     onPaste: appendClipboardText,
     onClear: () => setPendingAction('clear'),
     onRead: submitText,
-    discardQuestion: pendingAction && {
+    discardDialog: pendingAction && {
       onCancel: () => setPendingAction(null),
       onConfirm() {
         setPendingAction(null)

@@ -9,9 +9,9 @@ import {
 } from '@/core/browser/bookmarks'
 
 import { usePlatformServices } from '../use-platform-services'
-import { useUndoableWrite } from './use-undoable-write'
+import { applyUndoableChanges } from './apply-undoable-changes'
 
-export type Bookmarks = {
+type Bookmarks = {
   bookmarks: Bookmark[]
   addBookmark: (page: { url: string; title: string }) => void
   removeBookmark: (bookmark: Bookmark) => void
@@ -20,12 +20,12 @@ export type Bookmarks = {
 export function useBookmarks(): Bookmarks {
   const { t } = useTranslation()
   const { storage, createId } = usePlatformServices()
-  const writeRecords = useUndoableWrite(storage.records)
 
   return {
     bookmarks: useBookmarksStore((state) => state.bookmarks),
     addBookmark: ({ url, title }) =>
-      writeRecords(
+      applyUndoableChanges(
+        storage.records,
         planBookmarkWrite({
           id: createId(),
           url,
@@ -35,6 +35,10 @@ export function useBookmarks(): Bookmarks {
         t('bookmarks.added'),
       ),
     removeBookmark: (bookmark) =>
-      writeRecords(planBookmarkRemoval(bookmark), t('bookmarks.removed')),
+      applyUndoableChanges(
+        storage.records,
+        planBookmarkRemoval(bookmark),
+        t('bookmarks.removed'),
+      ),
   }
 }

@@ -1,22 +1,24 @@
 import type { i18n as I18n } from 'i18next'
 
-/** Identifies the local calendar day of an ISO timestamp. */
-export function getDayKey(timestamp: string): string {
-  return new Date(timestamp).toDateString()
+/** YYYY-MM-DD in the device's time zone. */
+export function formatLocalDate(date: Date): string {
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map((part) => String(part).padStart(2, '0'))
+    .join('-')
 }
 
 export function formatDay(timestamp: string, { t, language }: I18n): string {
+  const date = new Date(timestamp)
   const today = new Date()
   const yesterday = new Date(
     today.getFullYear(),
     today.getMonth(),
     today.getDate() - 1,
   )
-  if (getDayKey(timestamp) === today.toDateString()) return t('history.today')
-  if (getDayKey(timestamp) === yesterday.toDateString())
-    return t('history.yesterday')
+  const day = formatLocalDate(date)
+  if (day === formatLocalDate(today)) return t('history.today')
+  if (day === formatLocalDate(yesterday)) return t('history.yesterday')
 
-  const date = new Date(timestamp)
   const year =
     date.getFullYear() === today.getFullYear() ? undefined : 'numeric'
   return date.toLocaleDateString(language, {

@@ -15,9 +15,9 @@ import type { RecordStorage } from '@/core/storage/record-storage'
 import { showToast } from '@/utils/toast.helpers'
 
 import { usePlatformServices } from '../use-platform-services'
-import { useUndoableWrite } from './use-undoable-write'
+import { applyUndoableChanges } from './apply-undoable-changes'
 
-export type History = {
+type History = {
   visits: Visit[]
   openVisit: (visit: Visit) => void
   removeVisit: (visit: Visit) => void
@@ -44,7 +44,6 @@ export function canOpenSource(
 export function useHistory(openPage: (source: PageSource) => void): History {
   const { t } = useTranslation()
   const { storage, clearSiteData } = usePlatformServices()
-  const writeRecords = useUndoableWrite(storage.history)
 
   return {
     visits: useHistoryStore((state) => state.visits),
@@ -58,7 +57,11 @@ export function useHistory(openPage: (source: PageSource) => void): History {
     },
 
     removeVisit: (visit) =>
-      writeRecords(planVisitRemoval(visit), t('history.removed')),
+      applyUndoableChanges(
+        storage.history,
+        planVisitRemoval(visit),
+        t('history.removed'),
+      ),
 
     async clearData(kind) {
       // An open page would write its visit or its cookies again.

@@ -5,13 +5,14 @@ import { View } from 'react-native'
 import { formatHskLevel, listHskLevels } from '@/core/settings/hsk-levels'
 import type { HskScheme } from '@/core/settings/settings-schema'
 
+import { LevelTile } from '../settings/level-picker'
 import { Button } from '../ui/button'
 import { Logo } from '../ui/logo'
 import { ChoiceRow } from '../ui/rows'
 import { Screen, ScreenScrollView } from '../ui/screen'
-import { Card, TextButton } from '../ui/section'
+import { Card } from '../ui/section'
 import { Text } from '../ui/text'
-import { LevelTile } from './level-picker'
+import { TextButton } from '../ui/text-button'
 
 /** The string keys of levels 1 to 7. */
 const LEVEL_KEYS = [

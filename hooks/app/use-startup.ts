@@ -12,8 +12,8 @@ import { initializeSchemaVersion } from '@/core/storage/schema-version'
 import { loadFonts } from '@/services/fonts.service'
 import type { PlatformServices } from '@/services/platform-services'
 
-import type { AppSessions } from './settings/use-app-sessions'
-import { usePlatformServices } from './use-platform-services'
+import { usePlatformServices } from '../use-platform-services'
+import type { AppSessions } from './use-app-sessions'
 
 void preventAutoHideAsync()
 

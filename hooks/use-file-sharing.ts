@@ -1,10 +1,14 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import {
+  BackupTooLargeError,
+  MAX_BACKUP_MEGABYTES,
+} from '@/core/backup/backup-file'
 import type { TextFile } from '@/services/user-files.service'
 import { showToast } from '@/utils/toast.helpers'
 
-import { usePlatformServices } from '../use-platform-services'
+import { usePlatformServices } from './use-platform-services'
 
 type FileSharing = {
   isCreatingFile: boolean
@@ -24,8 +28,14 @@ export function useFileSharing(): FileSharing {
       try {
         const file = await createFile().finally(() => setIsCreatingFile(false))
         await userFiles.shareFile(file)
-      } catch {
-        showToast({ kind: 'error', message: t('export.failed') })
+      } catch (error) {
+        const message =
+          error instanceof BackupTooLargeError
+            ? t('backup.create.tooLarge', {
+                maxMegabytes: MAX_BACKUP_MEGABYTES,
+              })
+            : t('export.failed')
+        showToast({ kind: 'error', message })
       }
     },
   }

@@ -13,7 +13,7 @@ import { View } from 'react-native'
 import type { WordSnapshot } from '@/core/saved-words/schemas'
 import { filterWords } from '@/core/saved-words/word-search'
 
-import { MessageState } from '../ui/message-state'
+import { NoResultsState } from '../ui/no-results-state'
 import { ScreenScrollView } from '../ui/screen'
 import { Divider } from '../ui/section'
 import { SearchField } from '../ui/text-field'
@@ -72,14 +72,10 @@ export function SearchableWordList<Word extends WordSnapshot>({
         />
       ) : (
         <ScreenScrollView>
-          <MessageState
-            icon='search-outline'
+          <NoResultsState
             title={t('words.noMatches.title')}
             message={t('words.noMatches.message')}
-            secondaryAction={{
-              label: t('words.noMatches.action'),
-              onPress: () => setQuery(''),
-            }}
+            onClearSearch={() => setQuery('')}
           />
         </ScreenScrollView>
       )}

@@ -5,11 +5,12 @@ import type { Result } from '@/core/result'
 import type { FolderNameError } from '@/core/saved-words/folders'
 import type { Folder } from '@/core/saved-words/schemas'
 import { getReservedFolderNames } from '@/i18n/folder-names'
+import { showSaveFailure } from '@/utils/toast.helpers'
 
-import { showSaveFailure, useWordRepository } from './use-word-repository'
+import { useWordRepository } from './use-word-repository'
 
 /** Null is success. */
-export type FolderNameOutcome = FolderNameError | 'saveFailed' | null
+type FolderNameOutcome = FolderNameError | 'saveFailed' | null
 
 type FolderActions = {
   createFolder: (
