@@ -4,6 +4,24 @@ import type { HighlightKind } from '@/core/protocol/host-messages'
 import { AdoptedStyle } from '../dom/adopted-style'
 import { getTextColorScheme } from '../dom/colors'
 import { selectSpans, type TextSpan, toDisplaySpans } from '../dom/source-text'
+import { getFlowType } from '../dom/text-flow'
+
+/**
+ * WebKit repaints only the nodes in the ranges that are cleared, yet it draws a
+ * highlight over the whole line height. So the block's start is cleared too.
+ */
+function eraseHighlight(highlight: Highlight): void {
+  const [range] = highlight
+  let block = range?.startContainer.parentElement
+  while (block && getFlowType(block) !== 'block') block = block.parentElement
+  if (block?.parentNode) {
+    const blockStart = block.ownerDocument.createRange()
+    blockStart.setStartBefore(block)
+    blockStart.setEnd(block, 0)
+    highlight.add(blockStart)
+  }
+  highlight.clear()
+}
 
 /** One named highlight of the CSS Highlight API, which changes no DOM. */
 export class HighlightLayer {
@@ -27,9 +45,8 @@ export class HighlightLayer {
 
   /** Creates the ranges from the nodes that now display the spans. */
   paint(): void {
-    // WebKit repaints a highlight's ranges when they are cleared, but not when
-    // the highlight leaves the registry.
-    this.registry?.get(this.name)?.clear()
+    const previous = this.registry?.get(this.name)
+    if (previous) eraseHighlight(previous)
     this.registry?.delete(this.name)
     const node = this.getFirstSpan()?.node
     const view = node?.ownerDocument.defaultView

@@ -1,4 +1,4 @@
-import { expect, expectEventually, test } from '../support/page-fixture'
+import { expect, pollValue, test } from '../support/page-fixture'
 import { createDocument } from '../support/page-harness'
 import {
   NESTED_SHADOW_ROOTS,
@@ -73,7 +73,7 @@ test('underlines only the words above the target level', async ({
   harness,
 }) => {
   await harness.openPage('我们品尝', { underlineOn: true, targetLevel: 3 })
-  await expectEventually(() =>
+  await pollValue(() =>
     harness.probe('getAttributes', 'data-underline'),
   ).toHaveLength(1)
   await harness.expectText('[data-underline]', '品尝')
@@ -88,9 +88,7 @@ for (const [name, textColor, expectedColor] of [
     await harness.openPage(`<p style="color: ${textColor}">学</p>`, {
       colorMode: 'tone',
     })
-    await expectEventually(() => harness.probe('getColors')).toEqual([
-      expectedColor,
-    ])
+    await pollValue(() => harness.probe('getColors')).toEqual([expectedColor])
   })
 }
 
@@ -99,9 +97,9 @@ test('changes the palette when the page changes its theme', async ({
 }) => {
   await harness.openPage('学', { colorMode: 'tone' })
   const getColors = () => harness.probe('getColors')
-  await expectEventually(getColors).toEqual([LIGHT_SECOND_TONE])
+  await pollValue(getColors).toEqual([LIGHT_SECOND_TONE])
   await harness.evaluate(() => (document.body.style.color = 'white'))
-  await expectEventually(getColors).toEqual([DARK_SECOND_TONE])
+  await pollValue(getColors).toEqual([DARK_SECOND_TONE])
 })
 
 test('keeps Pinyin clear of the line above at line-height 1', async ({
@@ -136,7 +134,7 @@ test('keeps adjacent text nodes one item in a flex container', async ({
     '<p style="display: flex; justify-content: space-between">我<!-- -->和<!-- -->你</p>',
     { colorMode: 'tone' },
   )
-  await expectEventually(() => harness.probe('getColors')).toHaveLength(3)
+  await pollValue(() => harness.probe('getColors')).toHaveLength(3)
   const first = await harness.probe('measureCharacter', '我')
   const last = await harness.probe('measureCharacter', '你')
   expect(last.x - first.x).toBe(first.width * 2)

@@ -1,4 +1,4 @@
-import { expect, expectEventually, test } from '../support/page-fixture'
+import { expect, pollValue, test } from '../support/page-fixture'
 
 // Name, markup, tapped character.
 const LOOKUP_CASES = [
@@ -52,9 +52,7 @@ for (const [name, markup, tappedText] of NAVIGATION_CASES) {
   test(`follows ${name}`, async ({ harness }) => {
     await harness.openPage(markup)
     await harness.tapText(tappedText)
-    await expectEventually(() => harness.evaluate(() => location.hash)).toBe(
-      '#next',
-    )
+    await pollValue(() => harness.evaluate(() => location.hash)).toBe('#next')
   })
 }
 
@@ -62,9 +60,7 @@ test('follows a short link that is annotated', async ({ harness }) => {
   await harness.openPage('<a href="#next">下一章</a>', { pinyinOn: true })
   await harness.expectAnnotated('下')
   await harness.tapText('下')
-  await expectEventually(() => harness.evaluate(() => location.hash)).toBe(
-    '#next',
-  )
+  await pollValue(() => harness.evaluate(() => location.hash)).toBe('#next')
 })
 
 test('looks up a word beside a link that attracts the touch', async ({

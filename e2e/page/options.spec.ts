@@ -1,6 +1,6 @@
 import { buildPageBundle } from '@/scripts/page-bundle'
 
-import { expect, expectEventually, test } from '../support/page-fixture'
+import { expect, pollValue, test } from '../support/page-fixture'
 import { createDocument } from '../support/page-harness'
 import { PINYIN, SAME_ORIGIN_FRAME } from '../support/page-samples'
 
@@ -45,7 +45,5 @@ test('restores the page when stopped', async ({ harness }) => {
 test('leaves links to the page when stopped', async ({ harness }) => {
   await harness.driver.runScript('stopContentScript()')
   await harness.tapText('夜')
-  await expectEventually(() => harness.evaluate(() => location.hash)).toBe(
-    '#next',
-  )
+  await pollValue(() => harness.evaluate(() => location.hash)).toBe('#next')
 })

@@ -20,7 +20,7 @@ export function createTabDriver(page: Page) {
     page,
     body,
     popup,
-    toast: page.getByRole('status'),
+    toast: page.getByRole('status').locator('[data-text]'),
     getButton: (name: string | RegExp) =>
       page.getByRole('button', { name, exact: true }),
     tapText: (text: string) => tapText(body, text),

@@ -34,4 +34,4 @@ export const test = baseTest.extend<
 })
 
 export { expect }
-export { expectEventually } from './page-harness'
+export { pollValue } from './page-harness'

@@ -26,9 +26,7 @@ const PROBE_SCRIPT = buildPageBundle('e2e/support/page-probe.ts')
 
 const MARGIN_POINT = { x: 4, y: 4 }
 
-export function expectEventually<Value>(
-  getValue: () => Value | Promise<Value>,
-) {
+export function pollValue<Value>(getValue: () => Value | Promise<Value>) {
   return expect.poll(getValue, { intervals: [5, 10, 20], timeout: 15_000 })
 }
 
@@ -105,9 +103,7 @@ export class PageHarness {
   ): Promise<MessageOfType<Type>> {
     const index = this.host.getMessages(type).length
     await action()
-    await expectEventually(
-      () => this.host.getMessages(type)[index],
-    ).toBeDefined()
+    await pollValue(() => this.host.getMessages(type)[index]).toBeDefined()
     return this.host.getMessages(type)[index]
   }
 
@@ -131,34 +127,32 @@ export class PageHarness {
   }
 
   expectHighlight(text: string, kind = 'lookup') {
-    return expectEventually(() => this.probe('getHighlightedText', kind)).toBe(
-      text,
-    )
+    return pollValue(() => this.probe('getHighlightedText', kind)).toBe(text)
   }
 
   expectReadings(readings: string[]) {
-    return expectEventually(() =>
-      this.probe('getAttributes', 'data-reading'),
-    ).toEqual(readings)
+    return pollValue(() => this.probe('getAttributes', 'data-reading')).toEqual(
+      readings,
+    )
   }
 
   expectText(selector: string, text: string) {
-    return expectEventually(() => this.probe('getText', selector)).toBe(text)
+    return pollValue(() => this.probe('getText', selector)).toBe(text)
   }
 
   expectAnnotated(text: string) {
-    return expectEventually(() => this.probe('isAnnotated', text)).toBe(true)
+    return pollValue(() => this.probe('isAnnotated', text)).toBe(true)
   }
 
   expectOnScreen(text: string, heightRatio = 1) {
-    return expectEventually(() =>
-      this.probe('isOnScreen', text, heightRatio),
-    ).toBe(true)
+    return pollValue(() => this.probe('isOnScreen', text, heightRatio)).toBe(
+      true,
+    )
   }
 
   /** Resolves once several frames pass without a request for annotations. */
   waitUntilDrawn() {
-    return expectEventually(async () => {
+    return pollValue(async () => {
       const requestCount = this.host.getMessages('annotate').length
       await this.probe('waitForFrames', 6)
       return this.host.getMessages('annotate').length - requestCount
@@ -196,7 +190,7 @@ export class PageHarness {
       this.host
         .getMessages<'content' | 'article'>(type)
         .filter((part) => part.requestId === requestId)
-    await expectEventually(() => getParts().at(-1)?.isLastPart).toBe(true)
+    await pollValue(() => getParts().at(-1)?.isLastPart).toBe(true)
     return getParts() as MessageOfType<Type>[]
   }
 }
