@@ -110,6 +110,17 @@ test('a page’s script cannot search for a folder name', async ({
   expect(await page.evaluate('window.find("Auto-saved")')).toBe(false)
 })
 
+test('a page’s script cannot search for whether a word is saved', async ({
+  extension,
+}) => {
+  const { page, lookUp, getButton } = await extension.openTab()
+  await lookUp('经济')
+  await getButton('Save').click()
+  await getButton('Unsave').waitFor()
+
+  expect(await page.evaluate('window.find("Unsave")')).toBe(false)
+})
+
 test('refuses a Premium method for a free learner', async ({ extension }) => {
   expect(await extension.callBackground('buildPrestudy', '学习')).toEqual({
     errorMessage: expect.stringContaining('requires Premium'),

@@ -125,6 +125,6 @@ test('Prestudy saves all of its words', async ({ extension }) => {
 
   await tab.getButton('Save all').click()
 
-  await expect(tab.toast).toHaveText('Saved 2 words')
+  await expect(tab.toast).toHaveAttribute('data-text', 'Saved 2 words')
   expect(await extension.readSavedWords()).toHaveLength(2)
 })

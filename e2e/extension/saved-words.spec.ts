@@ -17,7 +17,7 @@ test('extension, check 3: a second lookup auto-saves the word once', async ({
   await lookUp('经济')
   await lookUp('经济')
 
-  await expect(toast).toHaveText('经济 added to Auto-saved')
+  await expect(toast).toHaveAttribute('data-text', '经济 added to Auto-saved')
   expect(await extension.readSavedWords()).toMatchObject([
     {
       headword: '经济',
@@ -90,7 +90,7 @@ test('looks a word up when the native handler fails, and says that Save failed',
 
   await getButton('Save').click()
 
-  await expect(toast).toContainText('Couldn’t save')
+  await expect(toast).toHaveAttribute('data-text', /Couldn’t save/)
 })
 
 test('a private tab stores only a manual save, without its source', async ({

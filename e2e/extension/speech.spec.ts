@@ -93,7 +93,7 @@ test('a failed engine shows a toast and stops the bar', async ({
 
   await tab.getButton('Play').click()
 
-  await expect(tab.toast).toContainText('isn’t available')
+  await expect(tab.toast).toHaveAttribute('data-text', /isn’t available/)
   await expect(tab.page.getByRole('toolbar')).toContainText('Stopped')
   await setFailing(false)
 })

@@ -75,7 +75,7 @@ test('extension popup of a free learner', async ({ extension }) => {
   const capture = createCapture(extension, page)
   await lookUp('了')
   await getButton('Save').click()
-  await expect(toast).not.toBeEmpty()
+  await expect(toast).toBeVisible()
   await capture('popup-save-failed')
 
   const text = page.locator('b')
@@ -84,7 +84,7 @@ test('extension popup of a free learner', async ({ extension }) => {
     targetPosition: { x: 64, y: 12 },
   })
   await expect(popup).toContainText('Not in the dictionary')
-  await expect(toast).toBeEmpty({ timeout: 10_000 })
+  await expect(toast).toBeHidden({ timeout: 10_000 })
   await capture('popup-split')
 })
 

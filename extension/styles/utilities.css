@@ -39,7 +39,7 @@
   text-overflow: ellipsis;
   white-space: nowrap;
 }
-.private-text::before {
+[data-text]::before {
   content: attr(data-text);
 }
 .scroll {

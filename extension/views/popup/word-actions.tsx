@@ -35,14 +35,14 @@ export function WordActions({ status, popup, onPickFolder }: Props): VNode {
         className={`button save-button ${isSaved ? 'tinted' : 'primary'}`}
         onPress={popup.toggleSaved}>
         <Icon icon={isSaved ? bookmark : bookmarkOutline} size={20} />
-        {isSaved ? t('popup.unsave') : t('popup.save')}
+        <PrivateText text={isSaved ? t('popup.unsave') : t('popup.save')} />
       </Button>
       <Button
         aria-label={t('popup.folder', { name })}
         className='button folder-button text-secondary'
         onPress={onPickFolder}>
         <Icon icon={folderOutline} size={18} />
-        <PrivateText text={name} />
+        <PrivateText text={name} className='truncate' />
         <Icon icon={chevronDown} size={16} />
       </Button>
       <Button

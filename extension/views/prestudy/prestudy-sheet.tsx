@@ -8,6 +8,7 @@ import type {
 import { Button } from '../ui/button'
 import { alertCircleOutline, languageOutline, ribbonOutline } from '../ui/icons'
 import { MessageState } from '../ui/message-state'
+import { PrivateText } from '../ui/private-text'
 import { Sheet, type SheetLayout } from '../ui/sheet'
 import { useViewState } from '../view-context'
 import { PrestudyList } from './prestudy-list'
@@ -46,7 +47,7 @@ export function PrestudySheet({ state, prestudy, layout }: Props): VNode {
         <h2 className='grow text-heading'>{t('prestudy.title')}</h2>
         {words.some(({ isSaved }) => !isSaved) && (
           <Button className='text-button' onPress={prestudy.saveAll}>
-            {t('prestudy.saveAll')}
+            <PrivateText text={t('prestudy.saveAll')} />
           </Button>
         )}
       </div>

@@ -106,7 +106,7 @@ export function OptionMenu<Value>(props: OptionMenuProps<Value>): VNode {
             onPress={() => onSelect(value).then(onClose)}>
             {leading}
             <span className='grow'>
-              <PrivateText text={label} />
+              <PrivateText text={label} className='truncate' />
             </span>
             {value === props.value && <Icon icon={checkmark} />}
           </Button>

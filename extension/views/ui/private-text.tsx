@@ -1,9 +1,11 @@
 import type { VNode } from 'preact'
 
+type Props = { text: string; className?: string }
+
 /**
- * Draws the learner's own text as generated content. A page's `window.find`
- * searches text nodes even inside a closed shadow root.
+ * Draws text that reveals the learner's records as generated content. A page's
+ * `window.find` searches text nodes even inside a closed shadow root.
  */
-export function PrivateText({ text }: { text: string }): VNode {
-  return <span className='private-text truncate' data-text={text} />
+export function PrivateText({ text, className }: Props): VNode {
+  return <span className={className} data-text={text} />
 }

@@ -5,6 +5,7 @@ import { useObservableState } from '../use-observable-state'
 import { useViewState } from '../view-context'
 import { Icon } from './icon'
 import { alertCircle, checkmarkCircle } from './icons'
+import { PrivateText } from './private-text'
 
 export function ToastHost({ toasts }: { toasts: ToastStore }): VNode {
   const { t } = useViewState()
@@ -14,7 +15,7 @@ export function ToastHost({ toasts }: { toasts: ToastStore }): VNode {
       {toast && (
         <p className={`toast toast-${toast.kind} text-secondary`}>
           <Icon icon={toast.kind === 'error' ? alertCircle : checkmarkCircle} />
-          {toast.formatMessage(t)}
+          <PrivateText text={toast.formatMessage(t)} />
         </p>
       )}
     </div>
