@@ -71,8 +71,7 @@ function openClip(
     const listener = player.addListener('playbackStatusUpdate', handleStatus)
     signal.addEventListener('abort', () => {
       listener.remove()
-      // Only `pause` returns the audio session to other apps. `remove` takes
-      // the player out of the module's registry, and `release` frees it.
+      // `remove` takes the player out of the module's registry; `release` frees it.
       player.pause()
       player.remove()
       player.release()
@@ -101,7 +100,12 @@ export function createDeviceAudioPlayer({
         isModeSet = true
       }
       if (options.signal.aborted) throw new Error('Audio load was aborted')
-      return openClip(createAudioPlayer(audioUrl), options)
+      // By default iOS ends the audio session 100 ms after a clip stops, even if
+      // the next one is buffering, and another app's music resumes in the gap.
+      const player = createAudioPlayer(audioUrl, {
+        keepAudioSessionActive: true,
+      })
+      return openClip(player, options)
     },
   }
 }
