@@ -10,6 +10,7 @@ import { writeExtension } from '@/scripts/extension/write-extension'
 
 import { findChromiumPath } from './chromium'
 import { openHostDirectory } from './native-host/host-directory'
+import { startHostServer } from './native-host/host-server'
 import { registerNativeHost } from './native-host/register-host'
 
 type ContextOptions = NonNullable<
@@ -74,9 +75,12 @@ export async function launchExtension(
     outputDirectory: extensionDirectory,
   })
   const extensionId = await computeExtensionId(extensionDirectory)
-  await registerNativeHost({ extensionId, profileDirectory, dataDirectory })
   await allowPrivateTabs(profileDirectory, extensionId)
-  await openHostDirectory(dataDirectory).writeRecords(records)
+
+  const host = openHostDirectory(dataDirectory)
+  await host.writeRecords(records)
+  const { port, close: closeHostServer } = await startHostServer(host)
+  await registerNativeHost({ extensionId, profileDirectory, port })
 
   const context = await chromium.launchPersistentContext(profileDirectory, {
     executablePath: findChromiumPath(),
@@ -88,6 +92,7 @@ export async function launchExtension(
     ],
     ...contextOptions,
   })
+  context.once('close', closeHostServer)
   // A page that loads before the extension does gets no content script.
   if (context.serviceWorkers().length === 0)
     await context.waitForEvent('serviceworker')

@@ -1,48 +1,40 @@
 import { mkdir, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 
-import { build } from 'esbuild'
-
 import { BUNDLE_IDENTIFIER } from '@/constants/app'
 
 type Options = {
   extensionId: string
   profileDirectory: string
-  dataDirectory: string
+  /** The loopback port of the host server. */
+  port: number
 }
 
-function quoteForShell(argument: string): string {
-  return `'${argument.replaceAll("'", "'\\''")}'`
+/**
+ * Chromium starts a process for each message. Node is slow to start, so that
+ * process only copies its standard streams to and from the host server.
+ */
+function createRelayScript(port: number): string {
+  return `#!/usr/bin/env bash
+exec 3<>/dev/tcp/127.0.0.1/${port} || exit
+cat <&3 &
+exec cat >&3
+`
 }
 
 /** Registers the Node host with one Chromium profile. */
 export async function registerNativeHost(options: Options): Promise<void> {
-  const { extensionId, profileDirectory, dataDirectory } = options
+  const { extensionId, profileDirectory, port } = options
   const hostDirectory = path.join(profileDirectory, 'NativeMessagingHosts')
-  const bundlePath = path.join(hostDirectory, 'host.cjs')
-  const launcherPath = path.join(hostDirectory, 'host.sh')
+  const relayPath = path.join(hostDirectory, 'relay.sh')
   await mkdir(hostDirectory, { recursive: true })
-
-  await build({
-    entryPoints: ['dev/native-host/main.ts'],
-    outfile: bundlePath,
-    bundle: true,
-    platform: 'node',
-  })
-  // The host needs no environment, and some variables slow Node's start-up.
-  const command = [process.execPath, bundlePath, path.resolve(dataDirectory)]
-  await writeFile(
-    launcherPath,
-    `#!/bin/sh\nexec env -i ${command.map(quoteForShell).join(' ')}\n`,
-    { mode: 0o755 },
-  )
-
+  await writeFile(relayPath, createRelayScript(port), { mode: 0o755 })
   await writeFile(
     path.join(hostDirectory, `${BUNDLE_IDENTIFIER}.json`),
     JSON.stringify({
       name: BUNDLE_IDENTIFIER,
       description: 'Development stand-in for the Swift handler',
-      path: launcherPath,
+      path: relayPath,
       type: 'stdio',
       allowed_origins: [`chrome-extension://${extensionId}/`],
     }),
