@@ -1,7 +1,5 @@
-import {
-  assertEntitlement,
-  parseRequest,
-} from '@/extension/background/request-schemas'
+import { assertEntitlement } from '@/extension/background/premium-methods'
+import { parseRequest } from '@/extension/background/request-schemas'
 
 const frameLookup = {
   type: 'frameLookup',

@@ -35,18 +35,32 @@ test('a page wakes the background script only once it has Chinese text', async (
   expect(await listRunningBackgrounds(extension)).toHaveLength(1)
 })
 
+test('a press restarts the background script before it becomes a tap', async ({
+  extension,
+}) => {
+  const { page, lookUpWord } = await extension.openTab()
+  await lookUpWord('经济')
+  await extension.waitForWrites()
+  await extension.unloadBackground()
+  expect(await listRunningBackgrounds(extension)).toEqual([])
+
+  await page.mouse.down()
+
+  await expect.poll(() => listRunningBackgrounds(extension)).toHaveLength(1)
+})
+
 test('after an unload, the popup paints from cached settings before any native reply', async ({
   extension,
 }) => {
-  const { popup, lookUp } = await extension.openTab({
+  const { popup, lookUpWord } = await extension.openTab({
     records: { 'setting:script': 'trad' },
   })
-  await lookUp('热闹')
+  await lookUpWord('热闹')
   await extension.waitForWrites()
   await extension.host.setBehavior({ isStalled: true })
   await extension.unloadBackground()
 
-  await lookUp('经济')
+  await lookUpWord('经济')
 
   await expect(popup.getByRole('heading', { level: 2 })).toHaveText('經濟')
 })
@@ -82,10 +96,10 @@ test('a page’s script cannot read the popup or reach the extension', async ({
 test('a page’s script cannot save, even with a reference to the button', async ({
   extension,
 }) => {
-  const { page, lookUp, getButton } = await extension.openTab({
+  const { page, lookUpWord, getButton } = await extension.openTab({
     body: '<b>经济</b>，<i>学习</i>',
   })
-  await lookUp('经济')
+  await lookUpWord('经济')
 
   await getButton('Save').dispatchEvent('click')
   const word = page.locator('i')
@@ -102,8 +116,8 @@ test('a page’s script cannot save, even with a reference to the button', async
 test('a page’s script cannot search for a folder name', async ({
   extension,
 }) => {
-  const { page, lookUp, getButton } = await extension.openTab()
-  await lookUp('经济')
+  const { page, lookUpWord, getButton } = await extension.openTab()
+  await lookUpWord('经济')
   await getButton('Folder: Auto-saved').click()
   await page.getByRole('radio', { name: 'Auto-saved' }).waitFor()
 
@@ -113,8 +127,8 @@ test('a page’s script cannot search for a folder name', async ({
 test('a page’s script cannot search for whether a word is saved', async ({
   extension,
 }) => {
-  const { page, lookUp, getButton } = await extension.openTab()
-  await lookUp('经济')
+  const { page, lookUpWord, getButton } = await extension.openTab()
+  await lookUpWord('经济')
   await getButton('Save').click()
   await getButton('Unsave').waitFor()
 

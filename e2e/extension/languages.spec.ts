@@ -49,12 +49,17 @@ test('the manifest’s description fits in every language', () => {
 test('an open popup follows a change of the interface language', async ({
   extension,
 }) => {
-  const { page, lookUp } = await extension.openTab()
-  await lookUp('经济')
+  const { page, lookUpWord } = await extension.openTab()
+  await lookUpWord('经济')
 
   await extension.writeRecords({ 'setting:uiLang': 'de' })
 
-  await expect(page.locator('[lang=de]')).toContainText(
-    i18n.t('popup.save', { lng: 'de' }),
-  )
+  await expect(
+    page
+      .locator('[lang=de]')
+      .getByRole('button', {
+        name: i18n.t('popup.save', { lng: 'de' }),
+        exact: true,
+      }),
+  ).toBeVisible()
 })

@@ -41,12 +41,12 @@ test('extension, check 10: Traditional TW shows 软件 as 軟體', async ({
 })
 
 test('“I know this” removes the word’s underline', async ({ extension }) => {
-  const { page, lookUp } = await extension.openTab({
+  const { page, lookUpWord } = await extension.openTab({
     records: { ...PREMIUM_RECORDS, 'setting:underlineOn': true },
     body: LEVEL_SAMPLE,
   })
   await expect.poll(() => readUnderlinedWords(page)).toContain('吸引')
-  await lookUp('吸引')
+  await lookUpWord('吸引')
 
   await page.getByRole('checkbox', { name: 'I know this' }).click()
 

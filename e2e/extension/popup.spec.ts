@@ -1,26 +1,27 @@
 import { PREMIUM_RECORDS } from '@/__tests__/support/memory-storage'
 
 import { expect, test } from '../support/extension-fixture'
-import { exposeShadowRoot } from '../support/extension-shadow-root'
 import { readHighlight } from '../support/extension-tab'
-import { createSitePage, servePage, SITE_URL } from '../support/sample-site'
+import { SITE_URL } from '../support/sample-site'
 
 const ORANGE = 'rgb(179, 90, 0)'
 const GREEN = 'rgb(20, 122, 58)'
+const MODAL_DIALOG_BODY = `<dialog style="margin-top: 40px">学习</dialog>
+  <script>document.querySelector('dialog').showModal()</script>`
 
 test('extension, check 2: a tap shows tone colors, the HSK badge and definitions', async ({
   extension,
 }) => {
-  const { popup, lookUp } = await extension.openTab()
+  const { popup, lookUpWord } = await extension.openTab()
   const getSyllable = (text: string) => popup.getByText(text, { exact: true })
 
-  await lookUp('学习')
+  await lookUpWord('学习')
   await expect(getSyllable('xué')).toHaveCSS('color', ORANGE)
   await expect(getSyllable('xí')).toHaveCSS('color', ORANGE)
   await expect(popup).toContainText('HSK 1')
   await expect(popup).toContainText('to study')
 
-  await lookUp('苹果')
+  await lookUpWord('苹果')
   await expect(getSyllable('píng')).toHaveCSS('color', ORANGE)
   await expect(getSyllable('guǒ')).toHaveCSS('color', GREEN)
 })
@@ -28,8 +29,8 @@ test('extension, check 2: a tap shows tone colors, the HSK badge and definitions
 test('moves the entry and the highlight to another match', async ({
   extension,
 }) => {
-  const { page, popup, lookUp } = await extension.openTab()
-  await lookUp('经济')
+  const { page, popup, lookUpWord } = await extension.openTab()
+  await lookUpWord('经济')
 
   await popup.getByRole('radio', { name: '济', exact: true }).click()
 
@@ -38,8 +39,8 @@ test('moves the entry and the highlight to another match', async ({
 })
 
 test('closes when its handle is dragged down', async ({ extension }) => {
-  const { page, popup, lookUp, getButton } = await extension.openTab()
-  await lookUp('经济')
+  const { page, popup, lookUpWord, getButton } = await extension.openTab()
+  await lookUpWord('经济')
 
   await getButton('Close').hover()
   await page.mouse.down()
@@ -49,9 +50,36 @@ test('closes when its handle is dragged down', async ({ extension }) => {
   await expect(popup).toBeHidden()
 })
 
+test('closes from the keyboard after its handle was dragged up', async ({
+  extension,
+}) => {
+  const { page, popup, lookUpWord, getButton } = await extension.openTab()
+  await lookUpWord('经济')
+  await getButton('Close').hover()
+  await page.mouse.down()
+  await page.mouse.move(195, 200, { steps: 3 })
+  await page.mouse.up()
+
+  await getButton('Close').press('Enter')
+
+  await expect(popup).toBeHidden()
+})
+
+test('returns the focus to the button that opened a menu', async ({
+  extension,
+}) => {
+  const { page, lookUpWord, getButton } = await extension.openTab()
+  await lookUpWord('经济')
+  await getButton('Folder: Auto-saved').press('Enter')
+
+  await page.getByRole('dialog', { name: 'Save to folder' }).press('Escape')
+
+  await expect(getButton('Folder: Auto-saved')).toBeFocused()
+})
+
 test('follows a tapped link only through Open link', async ({ extension }) => {
-  const { page, lookUp, getButton } = await extension.openTab()
-  await lookUp('高铁')
+  const { page, lookUpWord, getButton } = await extension.openTab()
+  await lookUpWord('高铁')
   expect(page.url()).toBe(SITE_URL)
 
   await getButton(/^Open link/).click()
@@ -60,7 +88,7 @@ test('follows a tapped link only through Open link', async ({ extension }) => {
 })
 
 test('shows a translation and caches it for the app', async ({ extension }) => {
-  const { popup, lookUp } = await extension.openTab({
+  const { popup, lookUpWord } = await extension.openTab({
     records: {
       ...PREMIUM_RECORDS,
       'setting:defMode': 'both',
@@ -68,19 +96,19 @@ test('shows a translation and caches it for the app', async ({ extension }) => {
     },
   })
 
-  await lookUp('经济')
+  await lookUpWord('经济')
 
   await expect(popup).toContainText('[fr] economy')
   expect(await extension.host.stores.translations.listKeys('')).toHaveLength(1)
 })
 
 test('is a card beside the word on a tablet', async ({ extension }) => {
-  const { page, popup, lookUp } = await extension.openTab({
+  const { page, popup, lookUpWord } = await extension.openTab({
     body: '<p>我们一起<b>学习</b></p>',
   })
   await page.setViewportSize({ width: 820, height: 1180 })
 
-  await lookUp('学习')
+  await lookUpWord('学习')
 
   const word = (await page.locator('b').boundingBox())!
   const card = (await popup.boundingBox())!
@@ -89,8 +117,8 @@ test('is a card beside the word on a tablet', async ({ extension }) => {
 })
 
 test('looks the same under any page CSS', async ({ extension }) => {
-  const { page, popup, lookUp, getButton } = await extension.openTab()
-  await lookUp('经济')
+  const { page, popup, lookUpWord, getButton } = await extension.openTab()
+  await lookUpWord('经济')
   await getButton('Save').click({ trial: true })
   const { y, height } = (await popup.boundingBox())!
   // The page shows through the sheet's rounded corners.
@@ -108,8 +136,8 @@ test('looks the same under any page CSS', async ({ extension }) => {
 })
 
 test('keeps its size on a zoomed page', async ({ extension }) => {
-  const { page, popup, lookUp } = await extension.openTab()
-  await lookUp('经济')
+  const { page, popup, lookUpWord } = await extension.openTab()
+  await lookUpWord('经济')
 
   const session = await extension.context.newCDPSession(page)
   await session.send('Emulation.setPageScaleFactor', { pageScaleFactor: 2 })
@@ -122,61 +150,25 @@ test('keeps its size on a zoomed page', async ({ extension }) => {
 test('can be operated above a modal dialog of the page', async ({
   extension,
 }) => {
-  const { lookUp, getButton } = await extension.openTab({
-    body: `<dialog style="margin-top: 40px">学习</dialog>
-      <script>document.querySelector('dialog').showModal()</script>`,
+  const { lookUpWord, getButton } = await extension.openTab({
+    body: MODAL_DIALOG_BODY,
   })
-  await lookUp('学习')
+  await lookUpWord('学习')
 
   await getButton('Save').click()
 
   await expect(getButton('Unsave')).toBeVisible()
 })
 
-test('opens in the top frame for a tap in a cross-origin iframe', async ({
+test('stays visible when a modal dialog of the page closes', async ({
   extension,
 }) => {
-  const frameUrl = 'https://widgets.example.org/'
-  await servePage(
-    extension.context,
-    frameUrl,
-    createSitePage('<p>这里的<b>经济</b>很好。</p>'),
-  )
-  const { page, popup, getButton } = await extension.openTab({
-    body: `<iframe src="${frameUrl}" style="margin: 500px 0"></iframe>`,
+  const { page, popup, lookUpWord } = await extension.openTab({
+    body: MODAL_DIALOG_BODY,
   })
-  const frame = page.frame({ url: frameUrl })!
-  const word = frame.locator('b')
+  await lookUpWord('学习')
 
-  await word.click()
-  await exposeShadowRoot(page)
-  await getButton('Save').click()
+  await page.evaluate(() => document.querySelector('dialog')!.close())
 
-  await expect.poll(extension.readSavedWords).toMatchObject([
-    {
-      headword: '经济',
-      sourceUrl: SITE_URL,
-      contextSentence: '这里的经济很好。',
-    },
-  ])
-  expect(await readHighlight(frame, 'lookup')).toBe('经济')
-  expect((await word.boundingBox())!.y).toBeLessThan(
-    (await popup.boundingBox())!.y,
-  )
-})
-
-test('closes on a tap on blank space in a nested srcdoc iframe', async ({
-  extension,
-}) => {
-  const { page, popup } = await extension.openTab({
-    body: `<iframe srcdoc="<iframe srcdoc='<b>学习</b><p>English</p>'></iframe>"></iframe>`,
-  })
-  const frame = page.frameLocator('iframe').frameLocator('iframe')
-  await frame.locator('b').click()
-  await exposeShadowRoot(page)
-  await expect(popup).toContainText('to study')
-
-  await frame.locator('p').click()
-
-  await expect(popup).toBeHidden()
+  await expect(popup).toBeVisible()
 })

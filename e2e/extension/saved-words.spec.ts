@@ -12,10 +12,10 @@ const NEWS_FOLDER = {
 test('extension, check 3: a second lookup auto-saves the word once', async ({
   extension,
 }) => {
-  const { lookUp, toast } = await extension.openTab()
+  const { lookUpWord, toast } = await extension.openTab()
 
-  await lookUp('经济')
-  await lookUp('经济')
+  await lookUpWord('经济')
+  await lookUpWord('经济')
 
   await expect(toast).toHaveAttribute('data-text', '经济 added to Auto-saved')
   expect(await extension.readSavedWords()).toMatchObject([
@@ -31,8 +31,8 @@ test('extension, check 3: a second lookup auto-saves the word once', async ({
 test('a word saved to a new folder appears in the app’s store', async ({
   extension,
 }) => {
-  const { page, lookUp, getButton } = await extension.openTab()
-  await lookUp('经济')
+  const { page, lookUpWord, getButton } = await extension.openTab()
+  await lookUpWord('经济')
   await getButton('Folder: Auto-saved').click()
   await getButton('New folder').click()
   await page.getByLabel('Folder name').fill('Finance')
@@ -51,10 +51,10 @@ test('a word saved to a new folder appears in the app’s store', async ({
 test('rejects a folder name that differs only in case', async ({
   extension,
 }) => {
-  const { page, lookUp, getButton } = await extension.openTab({
+  const { page, lookUpWord, getButton } = await extension.openTab({
     records: NEWS_FOLDER,
   })
-  await lookUp('经济')
+  await lookUpWord('经济')
   await getButton('Folder: Auto-saved').click()
   await getButton('New folder').click()
 
@@ -66,8 +66,8 @@ test('rejects a folder name that differs only in case', async ({
 
 test('two tabs that save at once lose nothing', async ({ extension }) => {
   const tabs = [await extension.openTab(), await extension.openTab()]
-  await Promise.all(tabs.map((tab) => tab.lookUp('热闹')))
-  await Promise.all([tabs[0].lookUp('经济'), tabs[1].lookUp('游客')])
+  await Promise.all(tabs.map((tab) => tab.lookUpWord('热闹')))
+  await Promise.all([tabs[0].lookUpWord('经济'), tabs[1].lookUpWord('游客')])
 
   await Promise.all(tabs.map((tab) => tab.getButton('Save').click()))
 
@@ -85,8 +85,8 @@ test('looks a word up when the native handler fails, and says that Save failed',
   extension,
 }) => {
   await extension.host.setBehavior({ isFailing: true })
-  const { lookUp, getButton, toast } = await extension.openTab()
-  await lookUp('经济')
+  const { lookUpWord, getButton, toast } = await extension.openTab()
+  await lookUpWord('经济')
 
   await getButton('Save').click()
 
@@ -101,8 +101,8 @@ test('a private tab stores only a manual save, without its source', async ({
     'setting:defMode': 'both',
     'setting:nativeLang': 'fr',
   })
-  const { popup, lookUp, getButton } = await extension.openPrivateTab()
-  for (const word of ['热闹', '热闹', '经济']) await lookUp(word)
+  const { popup, lookUpWord, getButton } = await extension.openPrivateTab()
+  for (const word of ['热闹', '热闹', '经济']) await lookUpWord(word)
   await expect(popup).toContainText('[fr]')
 
   await getButton('Save').click()

@@ -4,11 +4,8 @@ import { PREMIUM_RECORDS } from '@/__tests__/support/memory-storage'
 
 import { expect, test } from '../support/extension-fixture'
 import { readHighlight } from '../support/extension-tab'
+import { configureSpeechStub, LISTENER_RECORDS } from '../support/speech-probe'
 
-const LISTENER_RECORDS = {
-  ...PREMIUM_RECORDS,
-  'setting:speechNoticeAccepted': true,
-}
 const STRICT_POLICY = {
   'content-security-policy':
     "default-src 'none'; require-trusted-types-for 'script'",
@@ -44,7 +41,7 @@ test('extension, check 12: words are highlighted in order, and pausing holds the
   await tab.getButton('Pause').click()
   const pausedWord = await readHighlight(tab.page, 'speech')
   // Speaking a word takes as long as the paused word would have lasted.
-  await tab.lookUp('学习')
+  await tab.lookUpWord('学习')
   await tab.getButton('Speak 学习').click()
   await tab.getButton('Speak 学习').waitFor()
 
@@ -60,10 +57,10 @@ test('extension, check 12: words are highlighted in order, and pausing holds the
 test('Speak first says that the text goes to the server', async ({
   extension,
 }) => {
-  const { lookUp, getButton } = await extension.openTab({
+  const { lookUpWord, getButton } = await extension.openTab({
     records: PREMIUM_RECORDS,
   })
-  await lookUp('经济')
+  await lookUpWord('经济')
 
   await getButton(/^Speak .{6}/)
     .first()
@@ -82,18 +79,15 @@ test('Speak first says that the text goes to the server', async ({
 
 test('a failed engine shows a toast and stops the bar', async ({
   extension,
-  request,
   apiUrl,
 }) => {
-  const setFailing = (isFailing: boolean) =>
-    request.patch(`${apiUrl}/dev/speech`, { data: { isFailing } })
   const tab = await extension.openTab({ records: LISTENER_RECORDS })
   await extension.runPanelCommand(tab, 'Read Aloud')
-  await setFailing(true)
+  await configureSpeechStub(apiUrl, { isFailing: true })
 
   await tab.getButton('Play').click()
 
   await expect(tab.toast).toHaveAttribute('data-text', /isn’t available/)
   await expect(tab.page.getByRole('toolbar')).toContainText('Stopped')
-  await setFailing(false)
+  await configureSpeechStub(apiUrl)
 })

@@ -2,10 +2,13 @@ import { AxeBuilder } from '@axe-core/playwright'
 import type { Page } from '@playwright/test'
 
 import { PREMIUM_RECORDS } from '@/__tests__/support/memory-storage'
+import { FREE_ENTITLEMENT } from '@/core/settings/entitlement'
 
 import { captureScreen } from '../support/capture-screen'
 import type { ExtensionDriver } from '../support/extension-driver'
 import { expect, test } from '../support/extension-fixture'
+import { exposeShadowRoot } from '../support/extension-shadow-root'
+import { configureSpeechStub, LISTENER_RECORDS } from '../support/speech-probe'
 
 const READER_RECORDS = {
   ...PREMIUM_RECORDS,
@@ -21,8 +24,8 @@ function createCapture({ writeRecords }: ExtensionDriver, page: Page) {
 test('axe audits the inside of the closed shadow root', async ({
   extension,
 }) => {
-  const { page, popup, lookUp } = await extension.openTab()
-  await lookUp('经济')
+  const { page, popup, lookUpWord } = await extension.openTab()
+  await lookUpWord('经济')
   await popup.evaluate((sheet) =>
     sheet.append(document.createElement('button')),
   )
@@ -35,7 +38,7 @@ test('axe audits the inside of the closed shadow root', async ({
 })
 
 test('extension popup', async ({ extension }) => {
-  const { page, popup, lookUp, getButton } = await extension.openTab({
+  const { page, popup, lookUpWord, getButton } = await extension.openTab({
     records: {
       ...READER_RECORDS,
       'setting:defMode': 'both',
@@ -45,7 +48,7 @@ test('extension popup', async ({ extension }) => {
   })
   const capture = createCapture(extension, page)
   await page.locator('ruby').first().waitFor()
-  await lookUp('经济')
+  await lookUpWord('经济')
   await expect(popup).toContainText('[fr]')
   await capture('popup', { isMain: true })
 
@@ -60,7 +63,7 @@ test('extension popup', async ({ extension }) => {
   await getButton('Cancel').click()
 
   await getButton('Close').click()
-  await lookUp('改变')
+  await lookUpWord('改变')
   await getButton('Save').click()
   await page.getByRole('checkbox', { name: 'I know this' }).click()
   await page.getByRole('checkbox', { checked: true }).waitFor()
@@ -69,11 +72,13 @@ test('extension popup', async ({ extension }) => {
 
 test('extension popup of a free learner', async ({ extension }) => {
   await extension.host.setBehavior({ isFailing: true })
-  const { page, popup, toast, lookUp, getButton } = await extension.openTab({
-    body: '<p>他长高了。</p><p><b>猫电山</b></p>',
-  })
+  const { page, popup, toast, lookUpWord, getButton } = await extension.openTab(
+    {
+      body: '<p>他长高了。</p><p><b>猫电山</b></p>',
+    },
+  )
   const capture = createCapture(extension, page)
-  await lookUp('了')
+  await lookUpWord('了')
   await getButton('Save').click()
   await expect(toast).toBeVisible()
   await capture('popup-save-failed')
@@ -113,7 +118,7 @@ test('extension panel', async ({ extension }) => {
 })
 
 const PRESTUDY_STATES = [
-  { name: 'prestudy', body: undefined, text: 'Save all' },
+  { name: 'prestudy', body: undefined, text: 'words above' },
   {
     name: 'prestudy-all-known',
     body: '<p>我学习。</p>',
@@ -142,6 +147,18 @@ test('extension Prestudy while it loads', async ({ extension }) => {
   await createCapture(extension, tab.page)('prestudy-loading')
 })
 
+test('extension Prestudy after a failure', async ({ extension }) => {
+  const tab = await extension.openTab({ records: READER_RECORDS })
+  const panel = await extension.openPanel(tab)
+  await extension.callBackground('refreshPreferences')
+  // Premium ends while the panel is open, so the background script refuses.
+  await extension.writeRecords({ entitlement: FREE_ENTITLEMENT })
+  await panel.getByRole('button', { name: 'Prestudy' }).dispatchEvent('click')
+  await exposeShadowRoot(tab.page)
+  await tab.getButton('Try again').waitFor()
+  await createCapture(extension, tab.page)('prestudy-failed', { isMain: true })
+})
+
 test('extension Read Aloud', async ({ extension }) => {
   const tab = await extension.openTab({ records: READER_RECORDS })
   const capture = createCapture(extension, tab.page)
@@ -154,6 +171,28 @@ test('extension Read Aloud', async ({ extension }) => {
 
   await tab.getButton(/^Speed/).click()
   await capture('read-aloud-speed')
+})
+
+test('extension Read Aloud after a failure and at the end', async ({
+  extension,
+  apiUrl,
+}) => {
+  const tab = await extension.openTab({
+    records: LISTENER_RECORDS,
+    body: '<p>我们学习。</p>',
+  })
+  const capture = createCapture(extension, tab.page)
+  await extension.runPanelCommand(tab, 'Read Aloud')
+  await configureSpeechStub(apiUrl, { isFailing: true })
+  await tab.getButton('Play').click()
+  await expect(tab.toast).toBeVisible()
+  await capture('read-aloud-error')
+
+  await configureSpeechStub(apiUrl)
+  await tab.getButton('Play').click()
+  await tab.getButton('Read again').waitFor()
+  await expect(tab.toast).toBeHidden({ timeout: 10_000 })
+  await capture('read-aloud-finished')
 })
 
 test('extension setup screen', async ({ app }) => {

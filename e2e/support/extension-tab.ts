@@ -25,7 +25,7 @@ export function createTabDriver(page: Page) {
       page.getByRole('button', { name, exact: true }),
     tapText: (text: string) => tapText(body, text),
 
-    async lookUp(word: string) {
+    async lookUpWord(word: string) {
       await tapText(body, word)
       await exposeShadowRoot(page)
       await expect(popup).toContainText(word)

@@ -13,7 +13,8 @@ import type { NativeRequest } from '../protocol/native-messages'
 import { readApiUrl, readDictionary } from './bundled-files'
 import { createNativeStorage } from './native-storage'
 import { loadPreferencesCache } from './preferences-cache'
-import { assertEntitlement, parseRequest } from './request-schemas'
+import { assertEntitlement } from './premium-methods'
+import { parseRequest } from './request-schemas'
 import { createServerApi } from './server-api'
 import { createTabControllers } from './tab-controllers'
 import { type BackgroundContext, createTabServices } from './tab-services'
@@ -56,6 +57,10 @@ async function handleRequest(
   sender: chrome.runtime.MessageSender,
 ): Promise<unknown> {
   const { method, args, tabId } = parseRequest(message)
+  if (method === 'preloadDictionary') {
+    await loadControllers()
+    return
+  }
   // A tap is waiting, so the dictionary loads while the cache does.
   if (method === 'lookUpText') await loadControllers()
   const context = await loadContext()

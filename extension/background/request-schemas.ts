@@ -124,6 +124,7 @@ const frameMessage = z.discriminatedUnion('type', [
 const ARGUMENT_SCHEMAS: {
   [Name in MethodName]: z.ZodType<Parameters<BackgroundApi[Name]>>
 } = {
+  preloadDictionary: z.tuple([]),
   lookUpText: z.tuple([lookupQuery]),
   lookUpWord: z.tuple([dictWord]),
   describeMatch: z.tuple([popupMatch]),
@@ -171,26 +172,8 @@ const requestSchema = z.object({
   tabId: z.int().optional(),
 })
 
-/** Annotation and settings are gated by the effective settings instead. */
-const PREMIUM_METHODS: MethodName[] = [
-  'translateWord',
-  'buildPrestudy',
-  'saveEntries',
-  'synthesizeSpeech',
-  'downloadAudio',
-]
-
 /** Throws unless `message` is a valid call. */
 export function parseRequest(message: unknown): z.infer<typeof requestSchema> {
   const { method, args, tabId } = requestSchema.parse(message)
   return { method, args: ARGUMENT_SCHEMAS[method].parse(args), tabId }
-}
-
-export function assertEntitlement(
-  method: MethodName,
-  { isPremium }: { isPremium: boolean },
-): void {
-  if (!isPremium && PREMIUM_METHODS.includes(method)) {
-    throw new Error(`Method ${method} requires Premium`)
-  }
 }

@@ -59,6 +59,7 @@ export function startFrameReader({
     document.addEventListener('visibilitychange', refreshIfVisible)
     // In Split View the page stays visible while the learner uses the app.
     window.addEventListener('focus', refreshIfVisible)
+    window.addEventListener('pointerdown', preloadDictionary, { capture: true })
     await loadTabState()
     void background.refreshPreferences()
   })
@@ -89,6 +90,13 @@ export function startFrameReader({
 
   function handleTabMessage({ type }: TabMessage): undefined {
     if (type === 'tabStateChanged') void loadTabState()
+  }
+
+  /** Restarts an unloaded background script while the finger is still down. */
+  function preloadDictionary({ isTrusted }: Event): void {
+    if (!isTrusted || !contentScript) return
+    // A lookup loads it again, and reports the failure.
+    background.preloadDictionary().catch(() => undefined)
   }
 
   function refreshIfVisible(): void {

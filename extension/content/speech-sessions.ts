@@ -1,4 +1,3 @@
-import { APP_SCHEME } from '@/constants/app'
 import type { PageSession } from '@/core/reader/page-session'
 import type { PopupSession } from '@/core/reader/popup-session'
 import { createReadAloudSession } from '@/core/speech/read-aloud-session'
@@ -9,6 +8,7 @@ import type { SpeechSessions } from '../views/reader'
 import type { ToastStore } from '../views/toast-store'
 import type { ViewStore } from '../views/view-store'
 import { background } from './background'
+import { openPremiumScreen } from './premium-screen'
 import { createWebAudioPlayer } from './web-audio-player'
 
 type Options = {
@@ -18,10 +18,6 @@ type Options = {
   toasts: ToastStore
   /** The element that contains every speech control. */
   container: Element
-}
-
-export function openPremiumScreen(): void {
-  location.assign(`${APP_SCHEME}://premium`)
 }
 
 export function createSpeechSessions(options: Options): SpeechSessions {

@@ -52,6 +52,8 @@ export function createUiHost(): UiHost {
     const parent =
       document.querySelector('dialog:modal') ?? document.documentElement
     if (element.parentNode !== parent) parent.append(element)
+    // A closed dialog would hide the open views with it.
+    parent.addEventListener('close', showHost, { once: true })
     if (!container.matches(':popover-open')) container.showPopover()
   }
 

@@ -4,7 +4,7 @@ import { APP_NAME } from '@/constants/app'
 
 import { FILE_NAMES } from '../file-names'
 import { Button } from '../views/ui/button'
-import { globeOutline } from '../views/ui/icons'
+import { globeOutline, powerOutline } from '../views/ui/icons'
 import { MessageState } from '../views/ui/message-state'
 import { ToastHost } from '../views/ui/toast-host'
 import { useViewState } from '../views/view-context'
@@ -42,10 +42,11 @@ export function Panel({ session }: { session: PanelSession }): VNode {
         </span>
         <span className='switch' />
       </Button>
-      {isSiteEnabled && <ReadingTools session={session} />}
-      <p className='panel-hint text-label muted'>
-        {isSiteEnabled ? t('extension.siteOn') : t('extension.siteOff')}
-      </p>
+      {isSiteEnabled ? (
+        <ReadingTools session={session} />
+      ) : (
+        <MessageState icon={powerOutline} message={t('extension.siteOff')} />
+      )}
       <ToastHost toasts={session.toasts} />
     </main>
   )

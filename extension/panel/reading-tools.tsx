@@ -105,6 +105,7 @@ export function ReadingTools({ session }: Props): VNode {
           </Button>
         ))}
       </div>
+      <p className='panel-hint text-label muted'>{t('extension.siteOn')}</p>
     </>
   )
 }

@@ -44,7 +44,8 @@ export type TabServices = {
   downloadAudio: (audioUrl: string) => Promise<string>
 }
 
-export type BackgroundApi = ReaderController & TabServices
+export type BackgroundApi = ReaderController &
+  TabServices & { preloadDictionary: () => Promise<void> }
 export type MethodName = keyof BackgroundApi
 
 export type BackgroundReply = { value: unknown } | { errorMessage: string }

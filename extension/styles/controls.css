@@ -66,7 +66,10 @@ button:disabled {
   min-height: var(--size-row);
   padding: 6px var(--size-sidePadding);
 }
-.row[role='radio'] > .icon {
+.row[aria-checked='false'] > .icon {
+  color: var(--muted);
+}
+.row[aria-checked='true'] > .icon {
   color: var(--accent);
 }
 

@@ -19,6 +19,9 @@
   top: 5px;
   right: 7px;
 }
+.panel .message-state {
+  padding-block: 16px;
+}
 .panel-hint {
   text-wrap: balance;
   padding: 0 4px;

@@ -9,10 +9,20 @@
   border-top: 1px solid var(--border);
 }
 .popup-footer {
+  position: relative;
   display: flex;
   flex-direction: column;
   gap: 8px;
-  padding: 12px 20px var(--bottom-inset);
+  padding: 4px 20px var(--bottom-inset);
+}
+/* Fades the text that scrolls under the footer. */
+.popup-footer::before {
+  content: '';
+  position: absolute;
+  inset: auto 0 100%;
+  height: 12px;
+  background: linear-gradient(transparent, var(--surface));
+  pointer-events: none;
 }
 .popup-footer:empty {
   padding-top: 0;
@@ -133,6 +143,16 @@
   gap: 6px;
   min-width: 0;
   max-width: 52%;
+}
+/* The icon wraps out of view before the name is truncated. */
+.folder-label {
+  display: flex;
+  flex-flow: row-reverse wrap;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  height: 1lh;
+  overflow: hidden;
 }
 .known-button {
   flex: none;

@@ -26,9 +26,6 @@
   background: var(--tint);
   color: var(--onTint);
 }
-.neutral {
-  background: var(--fill);
-}
 .grow {
   flex: 1;
   min-width: 0;

@@ -9,7 +9,8 @@ import { getFolderName, getReservedFolderNames } from '@/i18n/folder-names'
 import { Button } from '../ui/button'
 import { IconTile } from '../ui/icon'
 import { add, flash, folder as folderIcon } from '../ui/icons'
-import { DialogActions, Modal, OptionMenu } from '../ui/modal'
+import { DialogActions, Modal } from '../ui/modal'
+import { OptionMenu } from '../ui/option-menu'
 import { useViewState } from '../view-context'
 
 type Props = { popup: PopupSession; onClose: () => void }

@@ -26,23 +26,27 @@ type Props = {
 export function WordActions({ status, popup, onPickFolder }: Props): VNode {
   const { t } = useViewState()
   const isSaved = Boolean(status?.savedWord)
+  const saveLabel = isSaved ? t('popup.unsave') : t('popup.save')
   const folder = status?.folders.find(({ id }) => id === status.folderId)
   const name = getFolderName(folder ?? AUTO_SAVED_FOLDER, t)
 
   return (
     <div className='word-actions'>
       <Button
+        aria-label={saveLabel}
         className={`button save-button ${isSaved ? 'tinted' : 'primary'}`}
         onPress={popup.toggleSaved}>
         <Icon icon={isSaved ? bookmark : bookmarkOutline} size={20} />
-        <PrivateText text={isSaved ? t('popup.unsave') : t('popup.save')} />
+        <PrivateText text={saveLabel} />
       </Button>
       <Button
         aria-label={t('popup.folder', { name })}
         className='button folder-button text-secondary'
         onPress={onPickFolder}>
-        <Icon icon={folderOutline} size={18} />
-        <PrivateText text={name} className='truncate' />
+        <span className='folder-label'>
+          <PrivateText text={name} className='truncate' />
+          <Icon icon={folderOutline} size={18} />
+        </span>
         <Icon icon={chevronDown} size={16} />
       </Button>
       <Button

@@ -46,7 +46,10 @@ export function PrestudySheet({ state, prestudy, layout }: Props): VNode {
       <div className='prestudy-header'>
         <h2 className='grow text-heading'>{t('prestudy.title')}</h2>
         {words.some(({ isSaved }) => !isSaved) && (
-          <Button className='text-button' onPress={prestudy.saveAll}>
+          <Button
+            aria-label={t('prestudy.saveAll')}
+            className='text-button'
+            onPress={prestudy.saveAll}>
             <PrivateText text={t('prestudy.saveAll')} />
           </Button>
         )}

@@ -14,7 +14,7 @@ import type { SpeechSessions } from '../reader'
 import { Button } from '../ui/button'
 import { Icon } from '../ui/icon'
 import { close } from '../ui/icons'
-import { OptionMenu } from '../ui/modal'
+import { OptionMenu } from '../ui/option-menu'
 import { useViewState } from '../view-context'
 import { PlaybackControls } from './playback-controls'
 

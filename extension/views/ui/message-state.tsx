@@ -5,9 +5,9 @@ import { Icon } from './icon'
 
 type Props = {
   icon: string
-  title: string
+  title?: string
   message: string
-  action: { label: string; onPress: () => void }
+  action?: { label: string; onPress: () => void }
 }
 
 /** An empty or error state, with its next step. */
@@ -17,11 +17,13 @@ export function MessageState({ icon, title, message, action }: Props): VNode {
       <span className='message-icon'>
         <Icon icon={icon} size={38} />
       </span>
-      <h2 className='text-header'>{title}</h2>
+      {title && <h2 className='text-header'>{title}</h2>}
       <p className='muted'>{message}</p>
-      <Button className='button primary' onPress={action.onPress}>
-        {action.label}
-      </Button>
+      {action && (
+        <Button className='button primary' onPress={action.onPress}>
+          {action.label}
+        </Button>
+      )}
     </div>
   )
 }

@@ -1,11 +1,8 @@
 import type { ComponentChildren, VNode } from 'preact'
-import { useEffect, useRef } from 'preact/hooks'
+import { useLayoutEffect, useRef } from 'preact/hooks'
 
 import { useViewState } from '../view-context'
 import { Button } from './button'
-import { Icon } from './icon'
-import { checkmark } from './icons'
-import { PrivateText } from './private-text'
 
 type ModalProps = {
   /** A `menu` holds rows, and is a bottom sheet on a phone. */
@@ -23,10 +20,14 @@ export function Modal({
 }: ModalProps): VNode {
   const { t } = useViewState()
   const surface = useRef<HTMLDivElement>(null)
-  useEffect(() => {
+  // iOS shows the keyboard only for a field that is focused during the tap.
+  useLayoutEffect(() => {
+    const root = surface.current?.getRootNode() as ShadowRoot
+    const opener = root.activeElement as HTMLElement | null
     const focusTarget =
       surface.current?.querySelector('input') ?? surface.current
     focusTarget?.focus({ preventScroll: true })
+    return () => opener?.focus({ preventScroll: true })
   }, [])
 
   return (
@@ -77,42 +78,5 @@ export function DialogActions(props: DialogActionsProps): VNode {
         {props.confirmLabel}
       </Button>
     </div>
-  )
-}
-
-type OptionMenuProps<Value> = {
-  title: string
-  options: { value: Value; label: string; leading?: VNode }[]
-  value: Value | null
-  onSelect: (value: Value) => Promise<void>
-  onClose: () => void
-  /** Rows below the options. */
-  children?: ComponentChildren
-}
-
-/** A single choice. It closes once the selection has been stored. */
-export function OptionMenu<Value>(props: OptionMenuProps<Value>): VNode {
-  const { title, onSelect, onClose } = props
-  return (
-    <Modal variant='menu' title={title} onClose={onClose}>
-      <div role='radiogroup' aria-label={title}>
-        {props.options.map(({ value, label, leading }) => (
-          <Button
-            key={value}
-            role='radio'
-            aria-label={label}
-            aria-checked={value === props.value}
-            className='row'
-            onPress={() => onSelect(value).then(onClose)}>
-            {leading}
-            <span className='grow'>
-              <PrivateText text={label} className='truncate' />
-            </span>
-            {value === props.value && <Icon icon={checkmark} />}
-          </Button>
-        ))}
-      </div>
-      {props.children}
-    </Modal>
   )
 }

@@ -48,6 +48,11 @@ export function Sheet({ label, layout, onClose, children }: Props): VNode {
     else setIsExpanded(dragDistance < 0)
   }
 
+  function handleClick({ detail: clickCount }: MouseEvent): void {
+    // A drag can end in a click. A key press has a `clickCount` of 0.
+    if (clickCount === 0 || !wasDraggedRef.current) onClose()
+  }
+
   const style =
     layout.kind === 'bottom'
       ? {
@@ -73,7 +78,7 @@ export function Sheet({ label, layout, onClose, children }: Props): VNode {
         }
         onPointerUp={endDrag}
         onPointerCancel={() => setDrag(undefined)}
-        onClick={() => !wasDraggedRef.current && onClose()}
+        onClick={handleClick}
       />
       {children}
     </div>
