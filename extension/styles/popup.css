@@ -67,6 +67,10 @@
   align-items: baseline;
   gap: 8px;
 }
+.definition > span {
+  flex: none;
+  font-variant-numeric: tabular-nums;
+}
 .match-row {
   display: flex;
   flex-wrap: wrap;
