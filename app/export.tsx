@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { ExportOptions } from '@/components/export/export-options'
 import {
@@ -11,7 +10,7 @@ import {
 import { WordListGate } from '@/components/saved-words/word-list-gate'
 import { Button } from '@/components/ui/button'
 import { BackHeader } from '@/components/ui/headers'
-import { Screen, ScreenScrollView } from '@/components/ui/screen'
+import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/screen'
 import { useExportJob } from '@/hooks/export/use-export-job'
 import { useExportOptions } from '@/hooks/export/use-export-options'
 import { useWordList } from '@/hooks/saved-words/use-word-list'
@@ -43,7 +42,7 @@ export default function ExportScreen(): ReactElement {
           />
         </ScreenScrollView>
       </WordListGate>
-      <View className='border-t border-border px-4 py-3'>
+      <ScreenFooter>
         <Button
           icon='share-outline'
           label={t('export.action', { count: options.words.length })}
@@ -53,7 +52,7 @@ export default function ExportScreen(): ReactElement {
           isLoading={job.isCreatingFile}
           onPress={job.startExport}
         />
-      </View>
+      </ScreenFooter>
 
       {step.name === 'translating' && (
         <TranslationProgressSheet

@@ -55,14 +55,16 @@ export default function BrowserScreen(): ReactElement | null {
           />
         }
         footer={
-          <>
-            <ReadAloudBar {...readAloud} />
-            <Toolbar
-              {...toolbar}
-              readAloud={readAloud.session}
-              onOpenPrestudy={browser.openPrestudy}
-            />
-          </>
+          !entry.failure && (
+            <>
+              <ReadAloudBar {...readAloud} />
+              <Toolbar
+                {...toolbar}
+                readAloud={readAloud.session}
+                onOpenPrestudy={browser.openPrestudy}
+              />
+            </>
+          )
         }
         onPageLayout={browser.onPageLayout}>
         {browser.pageViews.map((pageView) => (

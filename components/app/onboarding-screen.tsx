@@ -9,7 +9,7 @@ import { LevelTile } from '../settings/level-picker'
 import { Button } from '../ui/button'
 import { Logo } from '../ui/logo'
 import { ChoiceRow } from '../ui/rows'
-import { Screen, ScreenScrollView } from '../ui/screen'
+import { Screen, ScreenFooter, ScreenScrollView } from '../ui/screen'
 import { Card } from '../ui/section'
 import { Text } from '../ui/text'
 import { TextButton } from '../ui/text-button'
@@ -81,13 +81,13 @@ export function OnboardingScreen({ scheme, onComplete }: Props): ReactElement {
           </Card>
         </View>
       </ScreenScrollView>
-      <View className='px-4 py-3'>
+      <ScreenFooter>
         <Button
           label={t('onboarding.start')}
           isDisabled={selectedLevel === undefined}
           onPress={() => onComplete(selectedLevel)}
         />
-      </View>
+      </ScreenFooter>
     </Screen>
   )
 }

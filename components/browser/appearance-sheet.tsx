@@ -50,7 +50,10 @@ export function AppearanceSheet({
 }: AppearanceProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation()
   return (
-    <MenuSheet title={t('readerView.appearance')} onClose={onClose}>
+    <MenuSheet
+      hasTransparentBackdrop
+      title={t('readerView.appearance')}
+      onClose={onClose}>
       <TextSizeRow settings={settings} onChange={onChange} />
       <SegmentedRow
         label={t('readerView.lineSpacing.label')}

@@ -12,6 +12,7 @@ import { getEntryTitle } from '@/utils/reading-document.helpers'
 import { Icon, type IconName } from '../ui/icon'
 import { IconButton } from '../ui/icon-button'
 import { Text } from '../ui/text'
+import { useCompactLayout } from '../ui/use-compact-layout'
 import { LoadProgressBar } from './load-progress-bar'
 
 export type NavigationBarProps = {
@@ -62,6 +63,7 @@ export function NavigationBar({
 }: NavigationBarProps): ReactElement {
   const { t } = useTranslation()
   const location = describeLocation(entry)
+  const isCompact = useCompactLayout()
   const { isLoading } = entry
 
   return (
@@ -85,6 +87,7 @@ export function NavigationBar({
           className='flex-1 flex-row items-center gap-2 pl-3 active:opacity-60'>
           <Icon name={location.icon} size={14} color='muted' />
           <Text
+            size={isCompact ? 'label' : 'body'}
             numberOfLines={1}
             ellipsizeMode={location.ellipsizeMode}
             className='flex-1'>

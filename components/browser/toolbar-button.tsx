@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native'
 import type { ColorName } from '@/constants/design-tokens'
 import { cn } from '@/utils/cn'
 
-import { Icon } from '../ui/icon'
+import { PremiumLock } from '../ui/premium-lock'
 import { Text } from '../ui/text'
 
 type Props = {
@@ -38,16 +38,12 @@ export function ToolbarButton({
       onPress={() => onPress()}
       onLongPress={onLongPress}
       className={cn(
-        'min-h-12 min-w-touch grow items-center justify-center rounded-field px-1 active:opacity-60',
+        'min-h-12 min-w-touch grow items-center justify-center rounded-field px-0.5 active:opacity-60',
         isOn ? 'bg-tint' : 'bg-background',
       )}>
       <View aria-hidden className='h-6 min-w-6 items-center justify-center'>
         {renderIcon(color)}
-        {isLocked && (
-          <View className='absolute -right-2.5 top-0'>
-            <Icon name='lock-closed' size={9} color='muted' />
-          </View>
-        )}
+        {isLocked && <PremiumLock className='absolute -right-3 -top-1.5' />}
       </View>
       <Text
         size='caption'

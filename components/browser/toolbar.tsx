@@ -10,10 +10,12 @@ import {
 } from '@/core/settings/page-toggles'
 import type { Settings } from '@/core/settings/settings-schema'
 import type { ReadAloudSession } from '@/core/speech/read-aloud-session'
+import { cn } from '@/utils/cn'
 import { useObservable } from '@/utils/use-observable'
 
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
+import { useCompactLayout } from '../ui/use-compact-layout'
 import { ToolbarButton } from './toolbar-button'
 
 type ToggleIconProps = {
@@ -60,6 +62,7 @@ type Props = {
 export function Toolbar(props: Props): ReactElement {
   const { t } = useTranslation()
   const { settings, isLocked, readAloud } = props
+  const isCompact = useCompactLayout()
   const isListening = useObservable(readAloud, (state) => state !== null)
 
   return (
@@ -72,7 +75,10 @@ export function Toolbar(props: Props): ReactElement {
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         className='w-full max-w-content'
-        contentContainerClassName='grow gap-1 px-1.5 py-1.5'>
+        contentContainerClassName={cn(
+          'grow py-1.5',
+          isCompact ? 'gap-0.5 px-0.5' : 'gap-1 px-1.5',
+        )}>
         {PAGE_TOGGLES.map((toggle) => (
           <ToolbarButton
             key={toggle}

@@ -5,7 +5,7 @@ import type { Folder, SavedWord } from '@/core/saved-words/schemas'
 import { selectFolderWords } from '@/core/saved-words/word-list'
 
 import { Dialog } from '../ui/dialog'
-import { Icon } from '../ui/icon'
+import { IconTile } from '../ui/icon'
 import { MenuSheet } from '../ui/menu-sheet'
 import { ActionRow } from '../ui/rows'
 import { FolderNameDialog, type FolderNameFailure } from './folder-name-dialog'
@@ -76,13 +76,13 @@ export function FolderEditor({
     <MenuSheet title={folder.name} onClose={closeEditor}>
       <ActionRow
         label={t('words.renameFolder')}
-        leading={<Icon name='create-outline' />}
+        leading={<IconTile name='create-outline' />}
         onPress={() => onChange({ folder, step: 'rename' })}
       />
       <ActionRow
         label={t('words.deleteFolder.action')}
         labelColor='danger'
-        leading={<Icon name='trash-outline' color='danger' />}
+        leading={<IconTile name='trash-outline' color='danger' />}
         onPress={() => onChange({ folder, step: 'delete' })}
       />
     </MenuSheet>

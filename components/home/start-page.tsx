@@ -63,8 +63,8 @@ export function StartPage(props: Props): ReactElement {
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
-            className='-mx-4'
-            contentContainerClassName='gap-2.5 px-4'>
+            className='-mx-4 sm:mx-0 sm:rounded-card'
+            contentContainerClassName='gap-2.5 px-4 sm:px-0'>
             {stories.map((story) => (
               <StoryCard
                 key={story.id}

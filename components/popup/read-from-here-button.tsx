@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable } from 'react-native'
 
 import { Icon } from '../ui/icon'
+import { PremiumLock } from '../ui/premium-lock'
 import { Text } from '../ui/text'
 
 type Props = { isLocked: boolean; onPress: () => void }
@@ -20,7 +21,7 @@ export function ReadFromHereButton({ isLocked, onPress }: Props): ReactElement {
       <Text size='secondary' font='semibold' color='accent' className='shrink'>
         {t('speech.readFromHere')}
       </Text>
-      {isLocked && <Icon name='lock-closed' size={10} color='muted' />}
+      {isLocked && <PremiumLock />}
     </Pressable>
   )
 }

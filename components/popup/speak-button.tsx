@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable } from 'react-native'
 
 import type { SpeakSession } from '@/core/speech/speak-session'
 import { cn } from '@/utils/cn'
 import { useObservable, useObservableState } from '@/utils/use-observable'
 
 import { Icon } from '../ui/icon'
+import { PremiumLock } from '../ui/premium-lock'
 import { Spinner } from '../ui/progress'
 
 const STYLES = {
@@ -52,9 +53,12 @@ export function SpeakButton({ variant, text, speak }: Props): ReactElement {
         <Icon name={icon} color={color} />
       )}
       {isLocked && (
-        <View className='absolute right-0 top-0 size-4 items-center justify-center rounded-full bg-surface'>
-          <Icon name='lock-closed' size={10} color='muted' />
-        </View>
+        <PremiumLock
+          className={cn(
+            'absolute',
+            variant === 'headword' ? '-right-1 -top-1' : 'right-0 top-0',
+          )}
+        />
       )}
     </Pressable>
   )

@@ -9,7 +9,8 @@ import { cn } from '@/utils/cn'
 
 import { Button } from '../ui/button'
 import { Icon } from '../ui/icon'
-import { Text } from '../ui/text'
+import { useCompactLayout } from '../ui/use-compact-layout'
+import { FolderButton } from './folder-button'
 
 type Props = {
   status: WordStatus | null
@@ -25,35 +26,23 @@ export function WordActions({
   onPickFolder,
 }: Props): ReactElement {
   const { t } = useTranslation()
+  const isCompact = useCompactLayout()
   const isSaved = Boolean(status?.savedWord)
   const isKnown = Boolean(status?.isKnown)
   const folder = status?.folders.find(({ id }) => id === status.folderId)
   const folderName = getFolderName(folder ?? AUTO_SAVED_FOLDER, t)
+  const saveIcon = isSaved ? 'bookmark' : 'bookmark-outline'
 
   return (
     <View className='flex-row gap-2'>
       <Button
         variant={isSaved ? 'tinted' : 'primary'}
-        icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+        icon={isCompact ? undefined : saveIcon}
         label={isSaved ? t('popup.unsave') : t('popup.save')}
         onPress={onToggleSaved}
         style={{ flexGrow: 1, paddingHorizontal: 12 }}
       />
-      <Pressable
-        role='button'
-        aria-label={t('popup.folder', { name: folderName })}
-        onPress={() => onPickFolder()}
-        className='max-w-[45%] shrink flex-row items-center gap-1.5 rounded-card bg-fill px-3 active:opacity-60'>
-        <Icon name='folder-outline' size={18} />
-        <Text
-          size='secondary'
-          font='semibold'
-          numberOfLines={1}
-          className='shrink'>
-          {folderName}
-        </Text>
-        <Icon name='chevron-down' size={16} />
-      </Pressable>
+      <FolderButton folderName={folderName} onPress={onPickFolder} />
       <Pressable
         role='checkbox'
         aria-label={t('popup.known')}

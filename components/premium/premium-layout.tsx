@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native'
 
 import { IconButton } from '../ui/icon-button'
 import { Screen } from '../ui/screen'
+import { ScrollFade } from '../ui/scroll-fade'
 
 type Props = {
   children: ReactNode
@@ -37,9 +38,10 @@ export function PremiumLayout({
           <ScrollView
             tabIndex={0}
             style={{ flex: 1 }}
-            contentContainerClassName='grow justify-center px-5 pb-3 pt-5'>
+            contentContainerClassName='grow justify-center px-5 pb-4 pt-5'>
             {children}
           </ScrollView>
+          <ScrollFade color='background' className='-mt-4' />
           {/* If the keyboard leaves too little room, the text field at the end stays visible. */}
           <ScrollView
             ref={footerRef}
@@ -47,7 +49,7 @@ export function PremiumLayout({
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps='handled'
             onLayout={() => footerRef.current?.scrollToEnd({ animated: false })}
-            contentContainerClassName='px-5 py-3'>
+            contentContainerClassName='px-5 pb-3 pt-2'>
             {footer}
           </ScrollView>
         </View>

@@ -91,8 +91,9 @@ function RestoreControls({ state, onRestore }: Props): ReactElement {
   return (
     <View className='gap-2'>
       <SectionHeader title={t('premium.restoreTitle')} />
-      <View className='flex-row flex-wrap justify-end gap-2'>
-        <View className='grow basis-40'>
+      <View className='flex-row flex-wrap gap-2'>
+        {/* The field takes the free width, unless the button wraps to its own line. */}
+        <View className='grow-[100] basis-40'>
           <TextField
             label={t('premium.orderId')}
             value={orderId}
@@ -111,6 +112,7 @@ function RestoreControls({ state, onRestore }: Props): ReactElement {
           label={t('premium.restore')}
           isDisabled={isAttemptRunning(attempt)}
           onPress={() => onRestore(orderId)}
+          style={{ flexGrow: 1 }}
         />
       </View>
       {attempt?.action === 'restore' && <AttemptStatus attempt={attempt} />}

@@ -85,7 +85,7 @@ export function LanguagePicker<Value extends Language>({
             icon='language-outline'
             title={t('settings.languagePicker.noMatch.title')}
             message={t('settings.languagePicker.noMatch.message')}
-            action={{
+            secondaryAction={{
               label: t('settings.languagePicker.showAll'),
               onPress: () => setQuery(''),
             }}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 
 import { LEVEL_TINT_ALPHA } from '@/constants/design-tokens'
 import { formatHskLevel, listHskLevels } from '@/core/settings/hsk-levels'
@@ -9,6 +9,9 @@ import { applyAlpha } from '@/utils/color.helpers'
 
 import { Text } from '../ui/text'
 import { usePalette } from '../ui/theme'
+
+/** Below this window width, one row of tiles is too narrow for a thumb. */
+const MIN_SINGLE_ROW_WIDTH = 372
 
 type LevelTileProps = { level: number; isSelected: boolean }
 
@@ -41,19 +44,25 @@ type Props = {
 
 export function LevelPicker({ scheme, value, onChange }: Props): ReactElement {
   const { t } = useTranslation()
+  const levels = listHskLevels(scheme)
+  const rowCount = useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH ? 2 : 1
+  // Rounded down, so that a rounding error cannot wrap a row's last tile.
+  const tilePercentage = Math.floor(99 / Math.ceil(levels.length / rowCount))
+
   return (
     <View
       role='radiogroup'
       aria-label={t('settings.level.target')}
-      className='-mx-0.5 flex-row'>
-      {listHskLevels(scheme).map((level) => (
+      className='-mx-0.5 flex-row flex-wrap gap-y-1'>
+      {levels.map((level) => (
         <Pressable
           key={level}
           role='radio'
           aria-label={t('common.hskLevel', { level: formatHskLevel(level) })}
           aria-checked={level === value}
           onPress={() => onChange(level)}
-          className='flex-1 px-0.5 active:opacity-60'>
+          style={{ flexBasis: `${tilePercentage}%` }}
+          className='grow px-0.5 active:opacity-60'>
           <LevelTile level={level} isSelected={level === value} />
         </Pressable>
       ))}

@@ -9,6 +9,9 @@ import type { SampleWord } from '@/core/settings/sample-sentence'
 import { Text } from '../ui/text'
 import { usePalette } from '../ui/theme'
 
+/** The sentence stays on one line of a phone. */
+const MAX_FONT_SCALE = 1.2
+
 function resolveColor(palette: Palette, color: AnnotationColor): string {
   const index = Number(color.replace(/^\D+/, ''))
   return color.startsWith('tone') ? palette.tones[index] : palette.levels[index]
@@ -22,7 +25,11 @@ function AnnotatedWord({ word }: { word: SampleWord }): ReactElement {
   return (
     <View className='items-center'>
       {ruby ? (
-        <Text size='caption' color='muted' className='px-0.5'>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          size='caption'
+          color='muted'
+          className='px-0.5'>
           {ruby}
         </Text>
       ) : null}
@@ -33,7 +40,7 @@ function AnnotatedWord({ word }: { word: SampleWord }): ReactElement {
             ? resolveColor(palette, underline)
             : 'transparent',
         }}>
-        <Text size='hanzi' font='hanzi'>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} size='hanzi' font='hanzi'>
           {Array.from(displayText, (character, index) => (
             <InlineText
               key={index}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import type { ReadAloudSession } from '@/core/speech/read-aloud-session'
 import { cn } from '@/utils/cn'
@@ -8,13 +8,11 @@ import { useObservableState } from '@/utils/use-observable'
 
 import { IconButton } from '../ui/icon-button'
 import { ProgressBar } from '../ui/progress'
+import { useCompactLayout } from '../ui/use-compact-layout'
 import { PlaybackControls } from './playback-controls'
 import { SpeechNoticeDialog } from './speech-notice-dialog'
 import type { SpeechOptionsProps } from './speech-options'
 import { EngineButton, SpeedButton } from './voice-buttons'
-
-/** Below this width, the side margins would leave no room for the text. */
-const MIN_REGULAR_WIDTH = 360
 
 type ReadAloudBarProps = SpeechOptionsProps & {
   session: ReadAloudSession
@@ -30,7 +28,7 @@ export function ReadAloudBar({
 }: ReadAloudBarProps): ReactElement {
   const { t } = useTranslation()
   const state = useObservableState(session)
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH
+  const isCompact = useCompactLayout()
 
   return (
     <>
@@ -39,7 +37,7 @@ export function ReadAloudBar({
         <View
           className={cn(
             'items-center pb-2.5 pt-1.5',
-            isNarrow ? 'px-1' : 'px-3',
+            isCompact ? 'px-1' : 'px-3',
             isOnPaper ? 'bg-paper' : 'bg-background',
           )}>
           <View

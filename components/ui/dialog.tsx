@@ -51,7 +51,7 @@ export function Dialog({
             style={{ marginTop: insets.top, marginBottom: insets.bottom }}
             keyboardShouldPersistTaps='handled'
             contentContainerClassName='grow items-center justify-center p-6'>
-            <View className='w-full max-w-sm gap-3 rounded-sheet bg-surface p-5'>
+            <View className='w-full max-w-sm gap-3 rounded-sheet border border-border bg-surface p-5'>
               <Text role='heading' size='header' font='semibold'>
                 {title}
               </Text>

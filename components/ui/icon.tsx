@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import type { ColorName } from '@/constants/design-tokens'
+import { applyAlpha } from '@/utils/color.helpers'
 
 import { usePalette } from './theme'
 
@@ -20,11 +21,21 @@ export function Icon({
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />
 }
 
-/** An accent icon on a tinted square, which leads a row. */
-export function IconTile({ name }: { name: IconName }): ReactElement {
+type IconTileProps = { name: IconName; color?: 'accent' | 'danger' }
+
+/** An icon on a tinted square, which leads a row. */
+export function IconTile({
+  name,
+  color = 'accent',
+}: IconTileProps): ReactElement {
+  const { colors } = usePalette()
+  const backgroundColor =
+    color === 'accent' ? colors.tint : applyAlpha(colors.danger, 0.12)
   return (
-    <View className='size-10 items-center justify-center rounded-field bg-tint'>
-      <Icon name={name} size={20} color='accent' />
+    <View
+      className='size-10 items-center justify-center rounded-field'
+      style={{ backgroundColor }}>
+      <Icon name={name} size={20} color={color} />
     </View>
   )
 }

@@ -6,13 +6,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Sheet } from './sheet'
 import { Text } from './text'
 
-type Props = { title: string; children: ReactNode; onClose: () => void }
+type Props = {
+  title: string
+  children: ReactNode
+  onClose: () => void
+  hasTransparentBackdrop?: boolean
+}
 
 /** A modal sheet with a title above its rows. */
-export function MenuSheet({ title, children, onClose }: Props): ReactElement {
+export function MenuSheet({
+  title,
+  children,
+  ...sheetProps
+}: Props): ReactElement {
   const insets = useSafeAreaInsets()
   return (
-    <Sheet variant='modal' label={title} onClose={onClose}>
+    <Sheet variant='modal' label={title} {...sheetProps}>
       {/* `enableFooterMarginAdjustment` would measure a negative height at first. */}
       <BottomSheetScrollView>
         <View className='px-1' style={{ paddingBottom: insets.bottom + 16 }}>

@@ -7,6 +7,7 @@ import type { ColorName } from '@/constants/design-tokens'
 import { cn } from '@/utils/cn'
 
 import { Icon } from './icon'
+import { PremiumLock } from './premium-lock'
 import {
   SegmentedControl,
   type SegmentedControlProps,
@@ -26,25 +27,21 @@ type RowLabelProps = {
   isLocked?: boolean
 }
 
-function PremiumLock(): ReactElement {
-  const { t } = useTranslation()
-  return (
-    <View accessible role='img' aria-label={t('common.premiumFeature')}>
-      <Icon name='lock-closed' size={14} color='muted' />
-    </View>
-  )
-}
-
 function RowLabel(props: RowLabelProps & { className?: string }): ReactElement {
+  const { t } = useTranslation()
   return (
     <>
       {props.leading}
-      <View className={cn('shrink grow', props.className)}>
+      <View className={cn('shrink grow py-0.5', props.className)}>
         <View className='flex-row items-center gap-1.5'>
           <Text color={props.labelColor} className='shrink'>
             {props.label}
           </Text>
-          {props.isLocked && <PremiumLock />}
+          {props.isLocked && (
+            <View accessible role='img' aria-label={t('common.premiumFeature')}>
+              <PremiumLock />
+            </View>
+          )}
         </View>
         {props.description ? (
           <Text size='label' color='muted'>
@@ -93,7 +90,10 @@ export function LinkRow({
   return (
     <ActionRow {...rowProps}>
       {value ? (
-        <Text size='secondary' color='muted' className='max-w-[50%] text-right'>
+        <Text
+          size='secondary'
+          color='muted'
+          className='max-w-[50%] shrink-0 text-right'>
           {value}
         </Text>
       ) : null}

@@ -10,6 +10,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context'
 
+import { ScrollFade } from './scroll-fade'
 import { usePalette } from './theme'
 
 export function getSafePadding({ top, left, right }: EdgeInsets): ViewStyle {
@@ -57,5 +58,15 @@ export function ScreenScrollView(props: { children: ReactNode }): ReactElement {
       contentContainerClassName='grow gap-5 px-4 pb-6 pt-1'>
       {props.children}
     </ScrollView>
+  )
+}
+
+/** Holds a screen's main button below its `ScreenScrollView`. */
+export function ScreenFooter(props: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      <ScrollFade color='grouped' className='-mt-4' />
+      <View className='px-4 pb-3 pt-2'>{props.children}</View>
+    </>
   )
 }

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native'
 import { cn } from '@/utils/cn'
 
 import { Text } from './text'
+import { useCompactLayout } from './use-compact-layout'
 
 export type SegmentedControlProps<Value extends string> = {
   label: string
@@ -18,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isCompact = useCompactLayout()
   return (
     <View
       role='radiogroup'
@@ -32,7 +34,8 @@ export function SegmentedControl<Value extends string>({
           onPress={() => onChange(option.value)}
           // With `grow`, React Native would widen the control to a whole line.
           className={cn(
-            'min-h-9 min-w-touch shrink items-center justify-center rounded-[10px] px-3 active:opacity-60',
+            'min-h-9 min-w-touch shrink items-center justify-center rounded-[10px] active:opacity-60',
+            isCompact ? 'px-2' : 'px-3',
             option.value === value && 'bg-raised',
           )}>
           <Text

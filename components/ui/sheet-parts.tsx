@@ -13,6 +13,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SHEET_SHADOW } from '@/constants/design-tokens'
 
+import { ScrollFade } from './scroll-fade'
+
 // The library's own parts carry English labels and a slider role, so the sheet
 // uses these instead.
 
@@ -24,8 +26,9 @@ export function SheetFooter(props: BottomSheetFooterProps): ReactElement {
   const insets = useSafeAreaInsets()
   return (
     <BottomSheetFooter {...props}>
+      <ScrollFade color='surface' />
       <View
-        className='bg-surface px-5 pt-3'
+        className='bg-surface px-5 pt-1'
         style={{ paddingBottom: Math.max(insets.bottom, 16) }}>
         {footer}
       </View>
@@ -53,8 +56,9 @@ export function SheetBackground({
 }: BottomSheetBackgroundProps): ReactElement {
   return (
     <View
-      className='pointer-events-none rounded-t-sheet bg-surface'
-      style={[style, { boxShadow: SHEET_SHADOW }]}
+      className='pointer-events-none rounded-t-sheet border border-b-0 border-border bg-surface'
+      // The border lies outside the sheet, so a phone shows only its top.
+      style={[style, { marginHorizontal: -1, boxShadow: SHEET_SHADOW }]}
     />
   )
 }
@@ -69,6 +73,18 @@ export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
       opacity={0.4}
       accessibilityLabel={t('common.dismiss')}
       accessibilityHint={t('common.close')}
+    />
+  )
+}
+
+/** An opacity of 0 would not do: iOS sends no touch to such a view. */
+export function TransparentSheetBackdrop(
+  props: BottomSheetBackdropProps,
+): ReactElement {
+  return (
+    <SheetBackdrop
+      {...props}
+      style={[props.style, { backgroundColor: 'transparent' }]}
     />
   )
 }

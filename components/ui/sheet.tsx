@@ -27,6 +27,7 @@ import {
   SheetFooter,
   SheetFooterContext,
   SheetHandle,
+  TransparentSheetBackdrop,
 } from './sheet-parts'
 
 const EXIT_ANIMATION = FadeOutDown.duration(150)
@@ -44,6 +45,8 @@ type SheetProps = {
    */
   variant: 'modal' | 'reading' | 'list'
   label: string
+  /** For a `modal` sheet whose controls restyle the screen behind it. */
+  hasTransparentBackdrop?: boolean
 }
 
 function VisibleSheet({
@@ -52,6 +55,7 @@ function VisibleSheet({
   onClose,
   children,
   footer,
+  hasTransparentBackdrop = false,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets()
   const frame = useSafeAreaFrame()
@@ -59,6 +63,9 @@ function VisibleSheet({
   // The portal host renders its sheets as a list, so each needs a key.
   const sheetId = useId()
   const isModal = variant === 'modal'
+  const backdrop = hasTransparentBackdrop
+    ? TransparentSheetBackdrop
+    : SheetBackdrop
   const snapPoints = useMemo(() => {
     const height = getReadingSheetHeight(frame.height)
     return { modal: [], reading: [height, '100%'], list: [height] }[variant]
@@ -90,7 +97,7 @@ function VisibleSheet({
             snapPoints={snapPoints}
             topInset={insets.top + TOP_MARGIN}
             style={{ marginHorizontal: sideMargin }}
-            backdropComponent={isModal ? SheetBackdrop : undefined}
+            backdropComponent={isModal ? backdrop : undefined}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             footerComponent={footer ? SheetFooter : undefined}
