@@ -167,6 +167,8 @@ test('stays visible when a modal dialog of the page closes', async ({
     body: MODAL_DIALOG_BODY,
   })
   await lookUpWord('学习')
+  // The word's status causes a render, which would also move the views.
+  await extension.waitForWrites()
 
   await page.evaluate(() => document.querySelector('dialog')!.close())
 
