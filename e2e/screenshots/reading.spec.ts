@@ -25,6 +25,14 @@ test('browser', async ({ app, context }) => {
   await captureScreen(app, 'browser-offline')
 })
 
+test('page loading', async ({ app, context }) => {
+  await context.route(SITE_URL, () => {})
+  await app.launch()
+  await app.submitAddress(SITE_URL)
+  await app.page.getByRole('progressbar').waitFor()
+  await captureScreen(app, 'browser-loading')
+})
+
 test('phone link', async ({ app, context }) => {
   const link = '<a href="tel:+861012345678">电话</a>'
   await servePage(context, SITE_URL, createSitePage(link))
@@ -79,6 +87,20 @@ test('annotation and Prestudy', async ({ app }) => {
   await app.getButton('Prestudy').click()
   await app.page.getByRole('checkbox', { name: 'Save 吸引' }).click()
   await captureScreen(app, 'prestudy', { isMain: true })
+})
+
+test('Prestudy on an unresponsive page', async ({ app, page }) => {
+  await page.clock.install()
+  await app.launch({ records: PREMIUM_RECORDS })
+  await app.openSite()
+  // The preview delivers the app's messages through the page's `eval`.
+  await app.webPage.evaluate(() => void (window.eval = () => {}))
+  await app.getButton('Prestudy').click()
+  await captureScreen(app, 'prestudy-loading')
+
+  await page.clock.fastForward('01:00')
+  await app.getButton('Try again').waitFor()
+  await captureScreen(app, 'prestudy-failed')
 })
 
 test('script picker', async ({ app }) => {

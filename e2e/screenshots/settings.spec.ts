@@ -28,6 +28,13 @@ test('first launch', async ({ app, page }) => {
   await captureScreen(app, 'first-launch', { isMain: true })
 })
 
+test('startup error', async ({ app, page }) => {
+  await page.route('**/*.dict', (route) => route.abort())
+  await app.launch()
+  await app.getButton('Try again').waitFor()
+  await captureScreen(app, 'startup-error')
+})
+
 test('settings', async ({ app, page }) => {
   await app.launch({ path: '/settings' })
   await captureScreen(app, 'settings-free')

@@ -17,11 +17,32 @@ type Target = {
 
 async function emulateDevice(page: Page, device: typeof PHONE) {
   const { top, bottom, ...size } = device
+  // The preview measures its frame when the insets change, so they come last.
+  await page.setViewportSize(size)
   const session = await page.context().newCDPSession(page)
   await session.send('Emulation.setSafeAreaInsetsOverride', {
     insets: { top, bottom },
   })
-  await page.setViewportSize(size)
+}
+
+/**
+ * React Native Web misses a change of scheme that arrives during a render, so
+ * the change repeats until the app has painted the body in the new scheme.
+ */
+async function switchColorScheme(page: Page, nextScheme: 'dark' | 'light') {
+  const previousScheme = nextScheme === 'dark' ? 'light' : 'dark'
+  const readBodyColor = () =>
+    page.evaluate(() => document.body.style.backgroundColor)
+  const previousColor = await readBodyColor()
+  const isAppPage = previousColor !== ''
+
+  await expect(async () => {
+    for (const colorScheme of [previousScheme, nextScheme] as const) {
+      await page.emulateMedia({ colorScheme })
+      await page.evaluate(() => new Promise(requestAnimationFrame))
+    }
+    if (isAppPage) await expect.poll(readBodyColor).not.toBe(previousColor)
+  }).toPass()
 }
 
 /** Saves the first screenshot that equals the one before it. */
@@ -60,7 +81,7 @@ export async function captureScreen(
 ) {
   await emulateDevice(page, PHONE)
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme })
+    await switchColorScheme(page, colorScheme)
     await saveStableScreenshot(page, `${name}-${colorScheme}`)
     await expectAccessible(page)
   }
