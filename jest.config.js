@@ -1,6 +1,26 @@
+const ESBUILD_TRANSFORMER = '<rootDir>/__tests__/support/esbuild-transformer.js'
+
+/** Prefixes of the packages that publish plain TypeScript or ES modules. */
+const ESBUILD_PACKAGES = [
+  '@formatjs',
+  '@gluestack',
+  '@legendapp',
+  '@react-native-aria',
+  '@shopify/flash-list',
+  'react-native-reanimated',
+  'react-native-svg',
+  'standard-navigation',
+].join('|')
+
+/** Prefixes of the packages that need React Native's Babel preset. */
+const BABEL_PACKAGES = ['@?expo', '@?react-native', 'jest-expo'].join('|')
+
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ESBUILD_PACKAGES}|${BABEL_PACKAGES})`,
+  ],
 }
 
 /** `*.test.ts` files test plain TypeScript, in Node. */
@@ -8,27 +28,8 @@ const coreProject = {
   ...sharedOptions,
   displayName: 'core',
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
-  transform: {
-    '\\.[jt]s$': [
-      'babel-jest',
-      { configFile: false, presets: ['babel-preset-expo'] },
-    ],
-  },
-  transformIgnorePatterns: ['/node_modules/(?!@formatjs)'],
+  transform: { '\\.[jt]s$': ESBUILD_TRANSFORMER },
 }
-
-/** Packages that publish untranspiled or ES module code. */
-const TRANSFORMED_PACKAGES = [
-  '(jest-)?react-native',
-  '@expo',
-  '@formatjs',
-  '@gluestack',
-  '@legendapp',
-  '@react-native',
-  '@shopify/flash-list',
-  'expo',
-  'standard-navigation',
-]
 
 /** `*.test.tsx` files test screens, once for each platform. */
 function createScreenProject(platform) {
@@ -39,9 +40,9 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-mocks.tsx'],
-    transformIgnorePatterns: [
-      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
-    ],
+    transform: {
+      [`/node_modules/(${ESBUILD_PACKAGES}).*\\.[jt]sx?$`]: ESBUILD_TRANSFORMER,
+    },
   }
 }
 

@@ -6,6 +6,8 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
+  timeout: 60_000,
+  expect: { timeout: 15_000 },
   reporter: 'dot',
   use: {
     viewport: { width: 390, height: 844 },

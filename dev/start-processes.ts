@@ -15,10 +15,10 @@ const expo = spawn(
   process.execPath,
   [
     require.resolve('expo/bin/cli'),
-    ...['start', 'dev', '--dev-client'],
+    ...['start', '--dev-client'],
     ...process.argv.slice(2),
   ],
-  { stdio: 'inherit' },
+  { cwd: 'dev', stdio: 'inherit' },
 )
 
 function stopProcesses(): void {

@@ -7,6 +7,9 @@ import type { PlatformServices } from '@/services/platform-services'
 
 import { createFakeServices } from './fake-services'
 
+// React captures a stack for each element, which Jest makes 100 frames deep.
+Error.stackTraceLimit = 10
+
 type Options = {
   path?: string
   records?: Record<string, unknown>
