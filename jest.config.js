@@ -13,7 +13,7 @@ const ESBUILD_PACKAGES = [
 ].join('|')
 
 /** Prefixes of the packages that need React Native's Babel preset. */
-const BABEL_PACKAGES = ['@?expo', '@?react-native', 'jest-expo'].join('|')
+const BABEL_PACKAGES = '@?expo|@?react-native'
 
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
