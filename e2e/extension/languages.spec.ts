@@ -55,11 +55,9 @@ test('an open popup follows a change of the interface language', async ({
   await extension.writeRecords({ 'setting:uiLang': 'de' })
 
   await expect(
-    page
-      .locator('[lang=de]')
-      .getByRole('button', {
-        name: i18n.t('popup.save', { lng: 'de' }),
-        exact: true,
-      }),
+    page.locator('[lang=de]').getByRole('button', {
+      name: i18n.t('popup.save', { lng: 'de' }),
+      exact: true,
+    }),
   ).toBeVisible()
 })
