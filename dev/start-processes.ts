@@ -15,10 +15,10 @@ const expo = spawn(
   process.execPath,
   [
     require.resolve('expo/bin/cli'),
-    ...['start', '--dev-client'],
+    ...['start', 'dev', '--dev-client'],
     ...process.argv.slice(2),
   ],
-  { cwd: 'dev', stdio: 'inherit' },
+  { stdio: 'inherit' },
 )
 
 function stopProcesses(): void {
