@@ -1,7 +1,7 @@
 import type { ChineseScript } from '../settings/settings-schema'
 import {
+  computeOffsetShifts,
   INVISIBLE_CHARACTER,
-  listVisibleOffsets,
   removeInvisibleCharacters,
 } from '../text/invisible-characters'
 import { findClauseEnd, findClauseStart } from './clauses'
@@ -87,8 +87,8 @@ function convertIrregularClause(
   const visibleParts = splitByCodeUnit(
     convertVisibleText(conversion, removeInvisibleCharacters(clause)),
   )
-  listVisibleOffsets(clause).forEach((offset, index) => {
-    parts[offset] = visibleParts[index]
+  computeOffsetShifts(clause).forEach((shift, index) => {
+    parts[index + shift] = visibleParts[index]
   })
   return parts
 }

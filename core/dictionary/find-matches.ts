@@ -95,7 +95,9 @@ export function findMatches(
   if (offset < 0) return []
   const normalized = normalizeText(dictionary, text)
   const normalizedOffset =
-    normalized.sourceOffsets?.findIndex((source) => source >= offset) ?? offset
+    normalized.offsetShifts?.findIndex(
+      (shift, index) => index + shift >= offset,
+    ) ?? offset
   const token = segmentText(dictionary, normalized.text).find(
     ({ startOffset, endOffset }) =>
       startOffset <= normalizedOffset && normalizedOffset < endOffset,

@@ -1,7 +1,7 @@
 import type { TextRange } from '../protocol/host-messages'
 import {
+  computeOffsetShifts,
   INVISIBLE_RANGES,
-  listVisibleOffsets,
   removeInvisibleCharacters,
   SELECTOR_SURROGATE,
 } from '../text/invisible-characters'
@@ -12,7 +12,7 @@ import { applyReplacements } from './replacement-map'
 const LOOKALIKE_RANGES =
   '\\u2e80-\\u2fdf\\uf900-\\ufaff\\uff10-\\uff19\\uff21-\\uff3a\\uff41-\\uff5a'
 
-const LOOKALIKE_CHARACTER = new RegExp(`[${LOOKALIKE_RANGES}]`, 'g')
+const LOOKALIKE_CHARACTER = new RegExp(`([${LOOKALIKE_RANGES}])`)
 /** Every text is scanned for these, and one class is faster than an alternation. */
 const IRREGULAR_CHARACTER = new RegExp(
   `[${INVISIBLE_RANGES}${SELECTOR_SURROGATE}${LOOKALIKE_RANGES}]`,
@@ -20,8 +20,8 @@ const IRREGULAR_CHARACTER = new RegExp(
 
 type NormalizedText = {
   text: string
-  /** The source offset of each code unit, or null when none has moved. */
-  sourceOffsets: number[] | null
+  /** How far each code unit has moved, or null when none has. */
+  offsetShifts: Int32Array | null
 }
 
 /**
@@ -33,25 +33,29 @@ export function normalizeText(
   source: string,
 ): NormalizedText {
   if (!IRREGULAR_CHARACTER.test(source)) {
-    return { text: source, sourceOffsets: null }
+    return { text: source, offsetShifts: null }
   }
-  // Each look-alike and its replacement are one code unit long.
-  const plainText = source.replace(LOOKALIKE_CHARACTER, (character) =>
-    applyReplacements(dictionary.lookalikes, character),
-  )
+  // The odd parts are look-alikes, each as long as its replacement. `replace`
+  // would return a rope, which is slower to index than a joined string.
+  const plainText = source
+    .split(LOOKALIKE_CHARACTER)
+    .map((part, index) =>
+      index % 2 === 1 ? applyReplacements(dictionary.lookalikes, part) : part,
+    )
+    .join('')
   const text = removeInvisibleCharacters(plainText)
   const hasMoved = text.length < source.length
-  return { text, sourceOffsets: hasMoved ? listVisibleOffsets(source) : null }
+  return { text, offsetShifts: hasMoved ? computeOffsetShifts(source) : null }
 }
 
 /** Rewrites the offsets of `ranges` from the normalized text to its source. */
 export function restoreOffsets(
   ranges: TextRange[],
-  { sourceOffsets }: NormalizedText,
+  { offsetShifts }: NormalizedText,
 ): void {
-  if (sourceOffsets === null) return
+  if (offsetShifts === null) return
   for (const range of ranges) {
-    range.startOffset = sourceOffsets[range.startOffset]
-    range.endOffset = sourceOffsets[range.endOffset - 1] + 1
+    range.startOffset += offsetShifts[range.startOffset]
+    range.endOffset += offsetShifts[range.endOffset - 1]
   }
 }

@@ -3,6 +3,7 @@
  * ideographs.
  */
 export function isHanCodePoint(codePoint: number): boolean {
+  if (codePoint < 0x2e80) return false
   return (
     (codePoint >= 0x4e00 && codePoint <= 0x9fff) ||
     (codePoint >= 0x3400 && codePoint <= 0x4dbf) ||

@@ -13,14 +13,19 @@ export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTER, '')
 }
 
-/** The offset of each code unit that `removeInvisibleCharacters` keeps. */
-export function listVisibleOffsets(text: string): number[] {
-  const offsets: number[] = []
-  let offset = 0
+/**
+ * For each code unit that `removeInvisibleCharacters` keeps, the number that it
+ * removes before that one. Adding it to the new offset gives the offset in `text`.
+ */
+export function computeOffsetShifts(text: string): Int32Array {
+  const shifts = new Int32Array(text.length)
+  let shift = 0
+  let runStart = 0
   for (const match of text.matchAll(INVISIBLE_CHARACTER)) {
-    while (offset < match.index) offsets.push(offset++)
-    offset += match[0].length
+    const runEnd = match.index - shift
+    shifts.fill(shift, runStart, runEnd)
+    runStart = runEnd
+    shift += match[0].length
   }
-  while (offset < text.length) offsets.push(offset++)
-  return offsets
+  return shifts.fill(shift, runStart).subarray(0, text.length - shift)
 }
