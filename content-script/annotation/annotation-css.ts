@@ -46,10 +46,31 @@ const UNDERLINE_BACKGROUND = [
 
 const RUBY = `${PART_TAG} ruby`
 const RUBY_TEXT = `${PART_TAG} rt`
-const OWN_TAGS = [WRAPPER_TAG, PART_TAG, WORD_TAG, CHARACTER_TAG, DIVIDER_TAG]
+
+/**
+ * What a page's `*` and `ruby` rules can change. `all: revert` on each word
+ * would triple the time to style it.
+ */
+const WORD_RESET = Object.fromEntries(
+  [
+    'display',
+    'float',
+    'position',
+    'margin',
+    'padding',
+    'border-style',
+    'color',
+    'background-color',
+    'font',
+    'letter-spacing',
+    'white-space',
+    'vertical-align',
+  ].map((property) => [property, 'revert']),
+)
 
 export const ANNOTATION_CSS = [
-  createRule([...OWN_TAGS, RUBY, RUBY_TEXT].join(), { all: 'revert' }),
+  createRule([WRAPPER_TAG, PART_TAG, DIVIDER_TAG].join(), { all: 'revert' }),
+  createRule([WORD_TAG, CHARACTER_TAG, RUBY, RUBY_TEXT].join(), WORD_RESET),
   createRule(`${DIVIDER_TAG}, ${WRAPPER_TAG}[data-divided]`, {
     display: 'block',
   }),
@@ -71,7 +92,7 @@ export const ANNOTATION_CSS = [
     color: 'color-mix(in srgb, currentColor 72%, transparent)',
   }),
   createRule(`${RUBY_TEXT}::before`, {
-    all: 'revert',
+    ...WORD_RESET,
     content: 'attr(data-reading)',
     'padding-inline': '0.1em',
   }),
