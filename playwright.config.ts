@@ -11,12 +11,17 @@ export default defineConfig({
   reporter: 'dot',
   use: {
     viewport: { width: 390, height: 844 },
-    launchOptions: { executablePath: findChromiumPath() },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      // Each test's window would render two address bar pages that it never shows.
+      args: ['--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup'],
+    },
   },
   projects: [
     // The content script's tests run in both engines from the same files.
     { name: 'page', testDir: 'e2e/page' },
-    { name: 'webkit', testDir: 'e2e/page' },
+    // Windows on one X display take the text selection from each other.
+    { name: 'webkit', testDir: 'e2e/page', workers: 1 },
     { name: 'app', testDir: 'e2e/app' },
     { name: 'extension', testDir: 'e2e/extension' },
     {
