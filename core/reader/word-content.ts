@@ -1,6 +1,7 @@
 import { convertScript, type Dictionary, getWords } from '..'
 import type { DictWord, Example } from '../dictionary/types'
 import type { Settings } from '../settings/settings-schema'
+import { convertPinyinToZhuyin } from '../text/sentence-zhuyin'
 import { getSpokenPinyin } from '../text/tone-sandhi'
 import type {
   ExampleView,
@@ -66,7 +67,7 @@ function buildNotes(
 function buildExampleView(
   dictionary: Dictionary,
   example: Example,
-  { script }: Settings,
+  { script, zhuyinOn }: Settings,
 ): ExampleView {
   // Regional vocabulary would contradict the stored Pinyin and offsets, so only
   // the characters are converted.
@@ -78,7 +79,7 @@ function buildExampleView(
     prefix: sentence.slice(0, example.startOffset),
     word: sentence.slice(example.startOffset, example.endOffset),
     suffix: sentence.slice(example.endOffset),
-    pinyin: example.pinyin,
+    pinyin: zhuyinOn ? convertPinyinToZhuyin(example.pinyin) : example.pinyin,
     translation: example.en,
   }
 }

@@ -78,6 +78,12 @@ describe('a tap', () => {
     expect(syllables.map(({ text }) => text)).toEqual(['ㄒㄩㄝˊ', 'ㄒㄧˊ'])
   })
 
+  it('writes the examples in Zhuyin when it is set', () => {
+    const [example] = tapText('[学]习', { zhuyinOn: true }).content.examples
+
+    expect(example.pinyin).toContain('ㄒㄩㄝˊㄒㄧˊ')
+  })
+
   it('finds nothing in English text', () => {
     expect(tapText('[H]ello 你好')).toBeNull()
   })
